@@ -1,0 +1,3 @@
+import type { KazakhTexts } from '../shape';
+
+export const errors: KazakhTexts['errors'] = {};
