@@ -18,6 +18,9 @@ const KEYS = {
   spelt: (entry: Entry) => surnameKeys(entry, 'spelt'),
   folded: (entry: Entry) => surnameKeys(entry, 'folded'),
   firstNames: (entry: Entry) => entry.words.slice(entry.surnameWords.length).map((word) => word.folded),
+  /** A double surname in one piece, as people also write it. */
+  joined: ({ surnameWords }: Entry) =>
+    surnameWords.length > 1 ? [surnameWords.map((word) => word.spelt).join('-')] : [],
   /** Beginnings under which a double surname is listed twice, to be taken off a count. */
   repeats: (entry: Entry) => {
     const keys = surnameKeys(entry, 'folded').sort();
@@ -27,6 +30,8 @@ const KEYS = {
 
 type ListName = keyof typeof KEYS;
 const LIST_NAMES = Object.keys(KEYS) as ListName[];
+/** The lists whose keys are in the sound tree. */
+const SOUNDED = ['spelt', 'joined'] as const;
 
 /** A group of boxers, listed in each order that search needs. A part of it builds a list when first asked. */
 export class Directory {
@@ -37,7 +42,7 @@ export class Directory {
 
   add(entry: Entry): void {
     for (const name of LIST_NAMES) this.list(name).add(entry);
-    if (this.tree) for (const key of KEYS.spelt(entry)) this.tree.add(key);
+    if (this.tree) for (const key of SOUNDED.flatMap((name) => KEYS[name](entry))) this.tree.add(key);
   }
 
   /** The spelling stays in the sound tree, where it leads to nobody. */
@@ -53,9 +58,15 @@ export class Directory {
     return (this.lists[name] ??= this.create(name));
   }
 
-  /** Holds the keys of the `spelt` list, so its size follows distinct surnames and not boxers. */
+  /** Holds spellings, so its size follows distinct surnames and not boxers. */
   sounds(): SoundTree {
-    return (this.tree ??= new SoundTree(this.list('spelt').keys()));
+    return (this.tree ??= new SoundTree(SOUNDED.flatMap((name) => [...this.list(name).keys()])));
+  }
+
+  /** The boxers of a spelling that the sound tree gave. */
+  bearersOf(spelling: string): Entry[] {
+    const list = this.list(spelling.includes('-') ? 'joined' : 'spelt');
+    return list.entries(list.equalTo(spelling));
   }
 
   prepare(): void {

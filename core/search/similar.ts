@@ -86,7 +86,6 @@ function compareSpellings(a: string, b: string): number {
 
 /** Every boxer within the margin of the best one. Those of one spelling come in alphabetical order. */
 function candidatesFor({ all, runningIds }: Scope, query: string): Candidate[] {
-  const list = all.list('spelt');
   const candidates: Candidate[] = [];
   let best = MAX_COST;
   for (const reading of readingsOf(query)) {
@@ -97,7 +96,7 @@ function candidatesFor({ all, runningIds }: Scope, query: string): Candidate[] {
     const near = [...all.sounds().near(surname, reachOf(reading, most))].sort((a, b) => a[1] - b[1]);
     for (const [spelling, surnameCost] of near) {
       if (surnameCost + doubt > best + MARGIN) break;
-      for (const entry of list.entries(list.equalTo(spelling))) {
+      for (const entry of all.bearersOf(spelling)) {
         const cost = surnameCost + doubt + priceRest(entry);
         if (cost > most) continue;
         best = Math.min(best, cost);

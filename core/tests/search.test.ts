@@ -99,7 +99,7 @@ describe('matches', () => {
 
 describe('similar names', () => {
   const SURNAMES =
-    'Өмірзақов Жұмабаев Қожахметов Шыңғысов Ерғалиев Цой Юсупов Алексеев Щербаков Әбділдин MARWICK';
+    'Өмірзақов Жұмабаев Қожахметов Шыңғысов Ерғалиев Цой Юсупов Алексеев Щербаков Әбділдин MARWICK Ким-Сейтова';
   const index = indexOf(...SURNAMES.split(' '));
 
   test.each([
@@ -122,6 +122,7 @@ describe('similar names', () => {
     ['swapped letters', 'Щребаков', 'Щербаков'],
     ['a typo in another spelling', 'Умирзатов', 'Өмірзақов'],
     ['a stray space', 'Жума баев', 'Жұмабаев'],
+    ['a missing hyphen', 'Кимсейтова', 'Ким-Сейтова'],
     ['the Latin layout', ';evf,ftd', 'Жұмабаев'],
     ['the Latin layout over Kazakh keys', '-v3hpf0jd', 'Өмірзақов'],
     ['the Russian layout', 'ьфкцшсл', 'MARWICK'],
