@@ -1,3 +1,28 @@
 import type { KazakhTexts } from '../shape';
 
-export const alerts: KazakhTexts['alerts'] = {};
+export const alerts: KazakhTexts['alerts'] = {
+  about: '{{boxer}}: {{news}}.',
+  opponent: 'Қарсыласы: {{name}}.',
+  startsIn: 'жекпе-жекке {{timeLeft}}',
+  startsNow: 'жекпе-жек қазір басталады',
+  preparing: 'рингке шығуға дайындалуда',
+  called: 'рингке шақырылды',
+  at: 'басталуы {{time}}',
+  around: 'шамамен {{time}}',
+  planned: '{{expected}} (кесте бойынша {{time}})',
+  late: 'ринг кешігіп жатыр, {{start}}',
+  early: 'ринг кестеден озып келеді, {{start}}',
+  placed: 'жекпе-жек белгіленді',
+  moved: 'жекпе-жек ауыстырылды',
+  restored: 'жекпе-жек бәрібір өтеді',
+  wasAndIs: 'Бұрын: {{was}}. Енді: {{is}}.',
+  noTime: 'уақыты белгіленбеген',
+  resultCorrected: 'нәтиже түзетілді — {{outcome}}',
+  resultWithdrawn: 'жекпе-жек нәтижесінің күші жойылды',
+  drawn: 'Жеребе тартылды: {{category}}.',
+  redrawn: 'Жеребе өзгерді: {{category}}.',
+  newRound: 'Жаңа жұптар белгілі: {{category}}.',
+  newPair: 'Жұп өзгерді: {{category}}.',
+  test: 'Тексеру: жекпе-жек туралы хабарламалар жұмыс істеп тұр.',
+  more: 'Қосымшада тағы {{number}} хабарлама бар.',
+};
