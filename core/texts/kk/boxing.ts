@@ -83,4 +83,5 @@ export const boxing: KazakhTexts['boxing'] = {
   minutes: '{{minutes}} мин',
   hours: '{{hours}} сағ',
   timeLeft: '{{duration}} қалды',
+  codeMessage: '{{code}} — қосымшаға кіру коды. 5 минут жарамды. Оны ешкімге айтпаңыз.',
 };

@@ -85,4 +85,5 @@ export const boxing = {
   minutes: '{{minutes}} мин',
   hours: '{{hours}} ч',
   timeLeft: 'через {{duration}}',
+  codeMessage: '{{code}} — код для входа в приложение. Действует 5 минут. Никому его не сообщайте.',
 };
