@@ -1,1 +1,32 @@
-export const common = {};
+export const common = {
+  appName: 'Ринг',
+  tagline: 'Любительский бокс Казахстана',
+  tabs: { Tournaments: 'Турниры', Search: 'Поиск', Following: 'Подписки', Settings: 'Настройки' },
+  back: 'Назад',
+  cancel: 'Отмена',
+  clear: 'Очистить',
+  close: 'Закрыть',
+  delete: 'Удалить',
+  loading: 'Загрузка',
+  retry: 'Повторить',
+  save: 'Сохранить',
+  undo: 'Вернуть',
+  offline: 'Вы не в сети',
+  offlineBanner: 'Вы не в сети. Показаны сохранённые данные',
+  start: {
+    findBoxer: 'Найти боксёра по фамилии',
+    empty: 'Турниров пока нет',
+    emptyHint: {
+      upcoming: 'Турнир появится здесь, как только организатор его опубликует.',
+      ongoing: 'Сейчас ничего не идёт. Загляните в предстоящие.',
+      finished: 'Здесь останутся сетки и призёры прошедших турниров.',
+    },
+    segments: { upcoming: 'Скоро', ongoing: 'Идут', finished: 'Прошли' },
+    status: { upcoming: 'Предстоит', ongoing: 'Идёт сейчас', finished: 'Завершён' },
+    rings_one: '{{count}} ринг',
+    rings_few: '{{count}} ринга',
+    rings_many: '{{count}} рингов',
+    rings_other: '{{count}} ринга',
+    more: 'Показать ещё',
+  },
+};

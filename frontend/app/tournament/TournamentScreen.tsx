@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PageScreen } from '../../components/kit';
+
+export function TournamentScreen(): ReactNode {
+  const { t } = useTranslation();
+  return <PageScreen title={t('common.appName')} />;
+}

@@ -1,0 +1,59 @@
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { hideToast, useToast } from '../../store/toast';
+import { useLook } from '../theme';
+import { Button, IconButton } from './Button';
+import { IconTile } from './Icon';
+import { Rise } from './motion';
+import { Text } from './Text';
+
+const SHOWN_MS = { plain: 4_000, withAction: 8_000 };
+const ICONS = { green: 'check-circle', amber: 'info', error: 'error' } as const;
+
+/** Shows what `showToast` was last given. */
+export function Toasts(): ReactNode {
+  const { t } = useTranslation();
+  const { tw } = useLook();
+  const { top } = useSafeAreaInsets();
+  const toast = useToast((state) => state.toast);
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.text);
+    const timer = setTimeout(hideToast, toast.action ? SHOWN_MS.withAction : SHOWN_MS.plain);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  if (!toast) return null;
+  const { id, text, tone = 'green', icon, action } = toast;
+  return (
+    <View pointerEvents="box-none" style={[tw`absolute inset-x-0 px-3`, { top: top + 8 }]}>
+      <Rise
+        key={id}
+        role="alert"
+        distance={-16}
+        style={tw`column floating max-w-120 flex-row items-center gap-3 rounded-2xl border border-line bg-raised py-2 pl-3 pr-1`}
+      >
+        <IconTile name={icon ?? ICONS[tone]} tone={tone} size={36} />
+        <Text variant="label" style={tw`flex-1`}>
+          {text}
+        </Text>
+        {action ? (
+          <Button
+            small
+            variant="plain"
+            title={action.title}
+            onPress={() => {
+              hideToast();
+              action.onPress();
+            }}
+          />
+        ) : (
+          <IconButton bare icon="close" color="quiet" label={t('common.close')} onPress={hideToast} />
+        )}
+      </Rise>
+    </View>
+  );
+}

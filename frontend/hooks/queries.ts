@@ -1,0 +1,42 @@
+import type { Inbox, Me } from '@boxing/core/schemas/account';
+import type {
+  Bout,
+  BoutDetail,
+  BoxerCard,
+  BoxerRow,
+  Bracket,
+  CategoryRow,
+  Tournament,
+  TournamentDetail,
+} from '@boxing/core/schemas/public';
+import { queryOptions, type QueryKey } from '@tanstack/react-query';
+import { http } from '../services/http';
+import { keys, type ScheduleFilter } from '../services/keys';
+
+type Read<T> = ReturnType<typeof read<T>>;
+
+function read<T>(queryKey: QueryKey, path: string, query?: ScheduleFilter) {
+  return queryOptions({
+    queryKey,
+    queryFn: ({ signal }) => http.get<T>(path, { query: { ...query }, signal }),
+  });
+}
+
+// An id can come from a link, so it is never trusted to be one step of a path.
+const step = encodeURIComponent;
+
+/** What several screens read, for `useQuery`. Pass `enabled: signedIn` beside the last three. */
+export const queries = {
+  tournaments: read<{ tournaments: Tournament[] }>(keys.tournaments, '/tournaments'),
+  tournament: (id: string): Read<TournamentDetail> => read(keys.tournament(id), `/tournaments/${step(id)}`),
+  categories: (id: string): Read<{ categories: CategoryRow[] }> =>
+    read(keys.categories(id), `/tournaments/${step(id)}/categories`),
+  schedule: (id: string, filter?: ScheduleFilter): Read<{ bouts: Bout[] }> =>
+    read(keys.schedule(id, filter), `/tournaments/${step(id)}/schedule`, filter),
+  bracket: (id: string): Read<Bracket> => read(keys.bracket(id), `/categories/${step(id)}/bouts`),
+  bout: (id: string): Read<BoutDetail> => read(keys.bout(id), `/bouts/${step(id)}`),
+  boxer: (id: string): Read<BoxerCard> => read(keys.boxer(id), `/boxers/${step(id)}`),
+  me: read<Me>(keys.me, '/me'),
+  follows: read<{ follows: BoxerRow[] }>(keys.follows, '/follows'),
+  inbox: read<Inbox>(keys.inbox, '/notifications'),
+};

@@ -1,0 +1,24 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { cleanup } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { resetStores } from 'zustand';
+import { clearCache } from '../../services/offlineCache';
+import { noteServerTime } from '../../services/serverClock';
+import { writeToken } from '../../services/tokenStorage';
+import { backend } from './backend';
+
+beforeEach(() => {
+  globalThis.fetch = backend.fetch;
+  jest.spyOn(AccessibilityInfo, 'isReduceMotionEnabled').mockResolvedValue(true);
+});
+
+afterEach(async () => {
+  cleanup();
+  jest.useRealTimers();
+  backend.reset();
+  resetStores();
+  noteServerTime(new Date().toISOString());
+  await clearCache();
+  await writeToken(null);
+  await AsyncStorage.clear();
+});
