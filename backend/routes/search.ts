@@ -1,4 +1,30 @@
+import { id } from '@boxing/core/schemas/fields';
+import { searchQuerySchema, searchResultSchema } from '@boxing/core/schemas/search';
+import type { FastifyReply } from 'fastify';
 import type { Context } from '../context';
-import type { Api } from '../http/api';
+import { filter, type Api } from '../http/api';
+import { searchEncoder } from '../resources/search';
+import { BoxerSearch } from '../services/search';
 
-export const searchRoutes: (api: Api, context: Context) => void = () => {};
+export function searchRoutes(api: Api, { catalog, clock }: Context): void {
+  const search = new BoxerSearch(catalog);
+  const encode = searchEncoder(catalog);
+
+  api.get(
+    '/api/boxers',
+    {
+      schema: {
+        summary: 'Public boxers by surname, best first: the matches, then similar names',
+        querystring: searchQuerySchema.extend({ tournamentId: filter(id) }),
+        response: { 200: searchResultSchema },
+      },
+    },
+    ({ query }, reply) => {
+      const now = clock.now();
+      // Each row has passed the schema already.
+      (reply as FastifyReply)
+        .type('application/json; charset=utf-8')
+        .send(encode(search.find(query, now), now));
+    },
+  );
+}

@@ -4,7 +4,8 @@ import { findMatches, type Scope } from './matches';
 import { findSimilar } from './similar';
 import { isSearchable, remembering, wordsOf } from './words';
 
-export const PAGE_SIZE = 20;
+const PAGE_SIZE = 20;
+const SIMILAR_ON_PAGE = 8;
 
 /** What is worked out for a set is kept for as long as the set lives: pass the same one again, and never change it. */
 export interface SearchOptions {
@@ -16,10 +17,10 @@ export interface SearchOptions {
   limit?: number;
 }
 
-/** A page of one list: all the matches, then the similar names. */
-export interface SearchPage<Row> {
-  matches: Row[];
-  similar: Row[];
+/** A page of one list of boxers' ids: all the matches, then the similar names. */
+export interface SearchPage {
+  matches: string[];
+  similar: string[];
   /** Matches on all pages. */
   total: number;
   /** Boxers that the filter left out: matches, or similar names when there is nothing else to show. */
@@ -64,15 +65,14 @@ export class SearchIndex {
     this.everyone.prepare();
   }
 
-  /** Gives the boxers' ids. */
-  search(query: string, options: SearchOptions = {}): SearchPage<string> {
+  search(query: string, options: SearchOptions = {}): SearchPage {
     if (!isSearchable(query)) return { matches: [], similar: [], total: 0, hidden: 0, nextOffset: null };
     const { running = NOBODY, within, offset = 0, limit = PAGE_SIZE } = options;
-    const end = offset + limit;
     const typed = wordsOf(query);
     const unfiltered = this.scopeOf(this.everyone, running);
     const scope = within ? this.scopeOf(this.partOf(this.everyone, within), running) : unfiltered;
-    const { best, total } = findMatches(scope, typed, end);
+    const { best, total } = findMatches(scope, typed, offset + limit);
+    const end = Math.min(offset + limit, Math.max(offset, total) + SIMILAR_ON_PAGE);
     const similar = total <= end ? findSimilar(scope, query, best) : [];
     let hidden = within ? findMatches(unfiltered, typed, 0).total - total : 0;
     if (within && hidden + total + similar.length === 0) hidden = findSimilar(unfiltered, query, []).length;
