@@ -1,0 +1,17 @@
+#!/usr/bin/env node
+import { Command } from 'commander';
+import { version } from '../../package.json';
+import { plainError } from '../database/errors';
+import { addServeCommand } from './serve';
+
+const program = new Command('boxing-tournament')
+  .description('Brackets, schedule and ring alerts for amateur boxing tournaments.')
+  .version(version)
+  .showHelpAfterError('Add --help to see what it takes.');
+
+addServeCommand(program);
+
+await program.parseAsync().catch((error: Error) => {
+  console.error(plainError(error).message);
+  process.exit(1);
+});
