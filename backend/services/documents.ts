@@ -1,5 +1,6 @@
 import { applyDocument } from '@boxing/core/document/apply';
 import type { DocumentReport, TournamentDocument } from '@boxing/core/schemas/organizer';
+import { namedBoxerIds, type TournamentState } from '@boxing/core/tournament/records';
 import { settle } from '@boxing/core/tournament/settle';
 import { eq } from 'drizzle-orm';
 import { writeCatalog } from '../catalog/write';
@@ -9,8 +10,13 @@ import type { Queries } from '../database/engine';
 import { boxers, sentDocuments } from '../database/schema/catalog';
 
 /** The catalog still holds boxers whom a coach has deleted, so the database says who exists. */
-async function existingBoxerIds(tx: Queries, document: TournamentDocument): Promise<Set<string>> {
+async function existingBoxerIds(
+  tx: Queries,
+  document: TournamentDocument,
+  state?: TournamentState,
+): Promise<Set<string>> {
   const named = new Set([
+    ...(state ? namedBoxerIds(state) : []),
     ...(document.boxers ?? []).map(({ id }) => id),
     ...(document.entries ?? []).map(({ boxerId }) => boxerId),
     ...(document.categories ?? []).flatMap(({ draw = [] }) => draw.filter((line) => line !== null)),
@@ -34,7 +40,7 @@ export function putDocument(
     const { tx, moment } = write;
     const state = catalog.views.get(id)?.state;
     const [last] = await tx.select().from(sentDocuments).where(eq(sentDocuments.tournamentId, id));
-    const existing = await existingBoxerIds(tx, document);
+    const existing = await existingBoxerIds(tx, document, state);
     const applied = applyDocument(
       document,
       {
