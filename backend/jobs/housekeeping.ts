@@ -2,16 +2,17 @@ import { DAY, HOUR } from '@boxing/core/time';
 import { lt } from 'drizzle-orm';
 import type { Context } from '../context';
 import { allowances, signInCodes } from '../database/schema/accounts';
+import { pruneAlerts } from '../services/alerts/inbox';
 
 async function forgetSignInTries({ db, clock }: Context): Promise<void> {
   await db.delete(signInCodes).where(lt(signInCodes.touchedAt, clock.now() - DAY));
   await db.delete(allowances).where(lt(allowances.resetsAt, clock.now()));
 }
 
-/** Drops phones that only ever asked for a code, and counters that have lapsed. Gives the function that stops it. */
+/** Drops phones that only ever asked for a code, lapsed counters and old alerts. Gives the function that stops it. */
 export function startHousekeeping(context: Context): () => void {
   const timer = setInterval(() => {
-    forgetSignInTries(context).catch((error: unknown) =>
+    Promise.all([forgetSignInTries(context), pruneAlerts(context)]).catch((error: unknown) =>
       context.log.warn({ err: error }, 'Housekeeping failed.'),
     );
   }, HOUR).unref();

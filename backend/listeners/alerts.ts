@@ -1,24 +1,32 @@
-import type { WriteMoment } from '@boxing/core/tournament/records';
-import type { TournamentView } from '@boxing/core/tournament/view';
+import { randomUUID } from 'node:crypto';
+import type { AlertDraft } from '@boxing/core/alerts/draft';
+import { timedAlerts } from '@boxing/core/alerts/timed';
+import { alertsOfWrite, type TournamentWrite } from '@boxing/core/alerts/write';
+import { compareKnown } from '@boxing/core/tournament/bouts';
+import type { Catalog } from '../catalog/catalog';
 import type { Context } from '../context';
 import type { Queries } from '../database/engine';
+import { recordAlerts } from '../services/alerts/record';
 
-export interface TournamentWrite {
-  before: TournamentView | undefined;
-  after: TournamentView;
-  moment: WriteMoment;
+/** The timed alerts of every tournament, in an order that all processes agree on. */
+export function allTimedAlerts(catalog: Catalog, now: number): AlertDraft[] {
+  return [...catalog.views.values()]
+    .sort((a, b) => compareKnown(a.id, b.id))
+    .flatMap((view) => timedAlerts(view, now));
 }
 
 /** Records a write's alerts, in its transaction. */
-export const alertOnWrite: (
-  context: Context,
-  tx: Queries,
-  write: TournamentWrite,
-) => Promise<void> = async () => {};
+export async function alertOnWrite(_context: Context, tx: Queries, write: TournamentWrite): Promise<void> {
+  const { now, revision } = write.moment;
+  await recordAlerts(tx, alertsOfWrite(write), { now, batch: `write-${revision}` });
+}
 
 /** Records what is already due to a user who has just followed a boxer or changed the alert settings. */
-export const alertOnInterest: (
-  context: Context,
+export async function alertOnInterest(
+  { catalog, clock }: Context,
   tx: Queries,
   userId: string,
-) => Promise<void> = async () => {};
+): Promise<void> {
+  const now = clock.now();
+  await recordAlerts(tx, allTimedAlerts(catalog, now), { now, userId, batch: randomUUID() });
+}
