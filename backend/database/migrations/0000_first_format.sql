@@ -38,6 +38,34 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_boxer_id_unique" UNIQUE("boxer_id")
 );
 --> statement-breakpoint
+CREATE TABLE "alerts" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"user_id" text NOT NULL,
+	"key" text NOT NULL,
+	"type" text NOT NULL,
+	"text" text,
+	"tournament_id" text,
+	"category_id" text,
+	"bout_id" text,
+	"batch" text NOT NULL,
+	"sent_at" timestamp with time zone NOT NULL,
+	"stale_at" timestamp with time zone NOT NULL,
+	"read" boolean DEFAULT false NOT NULL,
+	"planned_at" timestamp with time zone,
+	"news" text,
+	CONSTRAINT "alerts_user_id_key_unique" UNIQUE("user_id","key")
+);
+--> statement-breakpoint
+CREATE TABLE "deliveries" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"user_id" text NOT NULL,
+	"batch" text NOT NULL,
+	"queued_at" timestamp with time zone NOT NULL,
+	"due_at" timestamp with time zone NOT NULL,
+	"tries" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "deliveries_user_id_batch_unique" UNIQUE("user_id","batch")
+);
+--> statement-breakpoint
 CREATE TABLE "bouts" (
 	"slot_id" text PRIMARY KEY NOT NULL,
 	"id" text NOT NULL,
@@ -150,6 +178,8 @@ CREATE TABLE "ring_staff" (
 );
 --> statement-breakpoint
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alerts" ADD CONSTRAINT "alerts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deliveries" ADD CONSTRAINT "deliveries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bouts" ADD CONSTRAINT "bouts_tournament_id_tournaments_id_fk" FOREIGN KEY ("tournament_id") REFERENCES "public"."tournaments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bouts" ADD CONSTRAINT "bouts_category_id_categories_id_fk" FOREIGN KEY ("category_id") REFERENCES "public"."categories"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "boxers" ADD CONSTRAINT "boxers_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -164,6 +194,7 @@ ALTER TABLE "follows" ADD CONSTRAINT "follows_boxer_id_boxers_id_fk" FOREIGN KEY
 ALTER TABLE "coach_approvals" ADD CONSTRAINT "coach_approvals_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ring_staff" ADD CONSTRAINT "ring_staff_tournament_id_tournaments_id_fk" FOREIGN KEY ("tournament_id") REFERENCES "public"."tournaments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sign_ins_user_id_index" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "alerts_batch_index" ON "alerts" USING btree ("batch");--> statement-breakpoint
 CREATE INDEX "bouts_tournament_id_index" ON "bouts" USING btree ("tournament_id");--> statement-breakpoint
 CREATE INDEX "bouts_category_id_index" ON "bouts" USING btree ("category_id");--> statement-breakpoint
 CREATE INDEX "bouts_version_index" ON "bouts" USING btree ("version");--> statement-breakpoint
