@@ -1,3 +1,37 @@
 import type { KazakhTexts } from '../shape';
 
-export const tournament: KazakhTexts['tournament'] = {};
+export const tournament: KazakhTexts['tournament'] = {
+  title: 'Турнир',
+  search: 'Осы турнирден боксшыны табу',
+  sections: 'Турнир бөлімдері',
+  tabs: { brackets: 'Торлар', schedule: 'Кесте', next: 'Келесі кім' },
+  followed: 'жазылымда',
+  winner: 'жеңді',
+  unnumbered: 'нөмірсіз жұп',
+  filters: { ageGroup: 'Жасы', sex: 'Жынысы', level: 'Деңгейі', weightClass: 'Салмақ дәрежесі' },
+  noCategories: 'Санаттар әзірге жоқ',
+  notDrawn: 'Жеребе әлі тартылған жоқ',
+  drawHint: 'Ұйымдастырушы жариялаған бойда тор осында шығады.',
+  loneEntrant: 'Бұл санатта бір ғана қатысушы бар, сондықтан жекпе-жек болмайды.',
+  rounds: 'Айналым',
+  hiddenPair: 'Жұптар айналым аяқталған соң шығады',
+  noPair: 'Жұп жоқ',
+  medallists: 'Жүлдегерлер',
+  days: 'Күн',
+  rings: 'Ринг',
+  allRings: 'Барлық ринг',
+  noSchedule: 'Кесте әзірге жоқ',
+  noScheduleHint: 'Ұйымдастырушы белгілеген бойда жекпе-жектер осында шығады.',
+  opponent: 'қарсылас',
+  awaiting: 'Күтуде',
+  nobodyAdvanced: 'Келесі айналымды әзірге ешкім күтіп тұрған жоқ',
+  nobodyAdvancedHint: 'Мұнда жеңімпаздар мен олардың келесі қарсыластары шығады. Жүлдегерлер — торларда.',
+  share: {
+    title: 'QR-код',
+    picture: 'Карточка сілтемесінің QR-коды: {{name}}',
+    hint: 'Карточка қосымшасы жоқ адамдарда да ашылады.',
+    send: 'Сілтемемен бөлісу',
+    copied: 'Сілтеме көшірілді',
+    copyByHand: 'Сілтемені белгілеп, көшіріп алыңыз.',
+  },
+};

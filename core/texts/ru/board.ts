@@ -1,1 +1,16 @@
-export const board = {};
+export const board = {
+  title: 'Табло',
+  open: 'Табло: ринг {{ring}}',
+  inRing: 'На ринге',
+  preparing: 'Готовятся',
+  next: 'Следующая пара',
+  previous: 'Предыдущий победитель',
+  ringFree: 'Ринг свободен',
+  nobodyNext: 'Больше пар пока нет',
+  noWinnerYet: 'Боёв ещё не было',
+  noSuchRing: 'Такого ринга нет',
+  mute: 'Выключить голос',
+  unmute: 'Включить голос',
+  noKazakhVoice: 'На этом устройстве нет казахского голоса, поэтому объявления звучат по-русски.',
+  announcement: 'Ринг {{ring}}. В красном углу — {{red}}. В синем углу — {{blue}}.',
+};
