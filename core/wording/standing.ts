@@ -1,0 +1,150 @@
+import type { Bout, BoutOutlook, BoxerRow, Standing } from '../schemas/public';
+import type { Translate } from '../texts/translator';
+import { clockOf, DAY, dayOf, hallDay, hallInstant, MINUTE } from '../time';
+import { opponentOf } from '../tournament/bouts';
+import { expectedStart } from '../tournament/standing';
+import { DEFAULT_UTC_OFFSET } from '../vocabulary';
+import { outcomeText, stageName, standingName } from './boxing';
+import { dayName, timeLeftText } from './dates';
+import { capitalized, dotted } from './phrases';
+
+/** Phrases come in lower case, for the caller to join and capitalize. `null` means that there is nothing to say. */
+
+export type AwaitedBout = Bout & BoutOutlook;
+
+/** When a standing is read: the server's time, and the hall's offset. */
+export interface HallNow {
+  now: number;
+  utcOffset: string;
+}
+
+export function hallNow({ tournament }: Pick<Standing, 'tournament'>, now: number): HallNow {
+  return { now, utcOffset: tournament?.utcOffset ?? DEFAULT_UTC_OFFSET };
+}
+
+export function hallDayName(t: Translate, day: string, { now, utcOffset }: HallNow): string {
+  return dayName(t, day, hallDay(now, utcOffset));
+}
+
+/** "10:43" for an instant of today, else "вчера 10:43". */
+export function momentText(t: Translate, at: number, hall: HallNow): string {
+  const instant = hallInstant(at, hall.utcOffset);
+  const today = dayOf(instant) === hallDay(hall.now, hall.utcOffset);
+  return today ? clockOf(instant) : `${hallDayName(t, dayOf(instant), hall)} ${clockOf(instant)}`;
+}
+
+/** The estimate's clock time, when it says something that the plan does not. */
+export function estimatedClock({ estimatedAt, plannedAt, status }: AwaitedBout): string | null {
+  if (estimatedAt === null || status === 'called') return null;
+  return plannedAt !== null && clockOf(estimatedAt) === clockOf(plannedAt) ? null : clockOf(estimatedAt);
+}
+
+/** "сегодня 10:40", or "сегодня ≈ 10:55 (по расписанию 10:40)": an estimate never hides the plan. */
+export function startLine(t: Translate, bout: AwaitedBout, hall: HallNow): string {
+  const [estimated, planned] = [estimatedClock(bout), bout.plannedAt && clockOf(bout.plannedAt)];
+  const day = bout.day && hallDayName(t, bout.day, hall);
+  if (!estimated && !planned) return dotted(day, t('following.noTime'));
+  const beside = estimated && planned && `(${t('following.plannedAt', { time: planned })})`;
+  return [day, estimated ? `≈\u00A0${estimated}` : planned, beside].filter(Boolean).join(' ');
+}
+
+/** The time to the expected start, while that is worth counting: within a day, and not past. */
+export function timeToStart(bout: AwaitedBout, now: number): number | null {
+  // A plan that the secretary has overtaken by hand says nothing about the time left.
+  const known = bout.status === 'scheduled' || (bout.status === 'preparing' && bout.estimatedAt !== null);
+  const left = known ? (expectedStart(bout) ?? -Infinity) - now : -Infinity;
+  return left > 0 && left < DAY ? left : null;
+}
+
+/** "через 12 мин". A bout is "вот-вот" only when its turn has come, never because its planned time has passed. */
+export function countdownText(t: Translate, bout: AwaitedBout, now: number): string | null {
+  const left = timeToStart(bout, now);
+  if (left !== null && left >= MINUTE / 2) return timeLeftText(t, left);
+  const itsTurn = bout.status === 'preparing' || (bout.status === 'scheduled' && bout.estimatedAt !== null);
+  return itsTurn && (bout.boutsAhead ?? 0) <= 1 ? t('following.anyMoment') : null;
+}
+
+/** "впереди 2 боя" */
+export function queueText(t: Translate, { boutsAhead, status }: AwaitedBout): string | null {
+  if (boutsAhead === null || status === 'called') return null;
+  return boutsAhead === 0 ? t('following.firstInQueue') : t('following.ahead', { count: boutsAhead });
+}
+
+/** "на ринге: №45 Ким — Ли" */
+export function inRingText(t: Translate, { inRing }: AwaitedBout): string | null {
+  if (!inRing) return null;
+  const number = inRing.number === null ? '' : `№${inRing.number} `;
+  return t('following.inRing', { pair: `${number}${inRing.red.surname} — ${inRing.blue.surname}` });
+}
+
+/** "бой перенесён, было: 10:40, ринг 2" */
+export function movedText(t: Translate, { movedFrom, day }: Bout, hall: HallNow): string | null {
+  const was = [
+    movedFrom?.day && movedFrom.day !== day && hallDayName(t, movedFrom.day, hall),
+    movedFrom?.plannedAt && clockOf(movedFrom.plannedAt),
+    movedFrom?.ring && t('boxing.ring', { ring: movedFrom.ring }),
+  ].filter(Boolean);
+  return was.length ? t('following.moved', { was: was.join(', ') }) : null;
+}
+
+/** "по часам телефона 08:55", for a phone whose clock is `offset` ms ahead of UTC and differs from the hall's. */
+export function ownTimeText(t: Translate, instant: string, offset: number, now: number): string | null {
+  const onPhone = (at: number): string => new Date(at + offset).toISOString();
+  const own = onPhone(Date.parse(instant));
+  if (clockOf(own) === clockOf(instant)) return null;
+  const day = dayOf(own) === dayOf(instant) ? '' : `${dayName(t, dayOf(own), dayOf(onPhone(now)))} `;
+  return t('following.ownTime', { time: day + clockOf(own) });
+}
+
+/** "вчера, 1/4 финала" */
+export function occasionText(t: Translate, bout: Bout, hall: HallNow): string {
+  const day = bout.day ?? (bout.finishedAt && dayOf(bout.finishedAt));
+  return [day && hallDayName(t, day, hall), stageName(t, bout.stage)].filter(Boolean).join(', ');
+}
+
+/** "вчера, 1/4 финала: победа по очкам" */
+export function resultText(t: Translate, bout: Bout, boxerId: string, hall: HallNow): string {
+  return `${occasionText(t, bout, hall)}: ${outcomeText(t, bout, boxerId)}`;
+}
+
+/** The bout whose end put the boxer in this state, if there is one. */
+export function decidingBout({ state, lastBout, tournament }: Standing): Bout | null {
+  const decided = ['awaiting_pairs', 'out', 'medal', 'cancelled'].includes(state);
+  return decided && lastBout?.tournamentId === tournament?.id ? lastBout : null;
+}
+
+/** What a state without a next bout means, as a sentence. */
+export function standingHint(t: Translate, { state }: Standing): string | null {
+  switch (state) {
+    case 'time_not_set':
+    case 'scheduled':
+    case 'delayed':
+    case 'preparing':
+    case 'in_ring':
+      return null;
+    default:
+      return t(`following.hint.${state}`);
+  }
+}
+
+/** A whole standing in one line: "Сегодня 10:40 · ринг 2 · соперник Ким", or "1 место · финал: победа по очкам". */
+export function standingLine(t: Translate, boxer: Pick<BoxerRow, 'id' | 'standing'>, now: number): string {
+  const { standing } = boxer;
+  const { state, nextBout, lastBout } = standing;
+  const hall = hallNow(standing, now);
+  const name = standingName(t, standing);
+  if (!nextBout) {
+    if (!lastBout || state === 'cancelled') return name;
+    const result = resultText(t, lastBout, boxer.id, hall);
+    return state === 'out' && decidingBout(standing) ? capitalized(result) : dotted(name, result);
+  }
+  const summoned = state === 'in_ring' || state === 'preparing';
+  return capitalized(
+    dotted(
+      summoned ? name : startLine(t, nextBout, hall),
+      state === 'delayed' && !estimatedClock(nextBout) && name.toLowerCase(),
+      nextBout.ring !== null && t('boxing.ring', { ring: nextBout.ring }),
+      t('following.against', { name: opponentOf(nextBout, boxer.id).surname }),
+    ),
+  );
+}

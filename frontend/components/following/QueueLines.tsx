@@ -1,0 +1,56 @@
+import { MINUTE } from '@boxing/core/time';
+import { capitalized } from '@boxing/core/wording/phrases';
+import {
+  inRingText,
+  movedText,
+  ownTimeText,
+  queueText,
+  type AwaitedBout,
+  type HallNow,
+} from '@boxing/core/wording/standing';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconLine, Text, type IconName } from '../kit';
+
+export function phoneOffsetAt(instant: string): number {
+  return -new Date(instant).getTimezoneOffset() * MINUTE;
+}
+
+/** What stands between now and the bout. An old copy's queue has surely moved, so it is left out. */
+export function QueueLines({
+  bout,
+  hall,
+  stale,
+}: {
+  bout: AwaitedBout;
+  hall: HallNow;
+  stale: boolean;
+}): ReactNode {
+  const { t } = useTranslation();
+  const start = bout.status === 'called' ? null : (bout.estimatedAt ?? bout.plannedAt);
+  const moved = movedText(t, bout, hall);
+  const lines: [IconName, string | null][] = [
+    ['smartphone', start && ownTimeText(t, start, phoneOffsetAt(start), hall.now)],
+    ['format-list-numbered', stale ? null : queueText(t, bout)],
+    ['sports-mma', stale ? null : inRingText(t, bout)],
+  ];
+  return (
+    <>
+      {moved && (
+        <IconLine icon="swap-horiz">
+          <Text weight="semibold" color="amber">
+            {capitalized(moved)}
+          </Text>
+        </IconLine>
+      )}
+      {lines.map(
+        ([icon, line]) =>
+          line && (
+            <IconLine key={icon} icon={icon}>
+              {capitalized(line)}
+            </IconLine>
+          ),
+      )}
+    </>
+  );
+}

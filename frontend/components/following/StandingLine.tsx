@@ -1,0 +1,37 @@
+import type { BoxerRow } from '@boxing/core/schemas/public';
+import { MINUTE } from '@boxing/core/time';
+import { standingLine } from '@boxing/core/wording/standing';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useServerNow } from '../../hooks/useServerNow';
+import { useOffline } from '../../store/connection';
+import { Icon, Text } from '../kit';
+import { useLook } from '../theme';
+import { isFleeting, STANDING_LOOKS } from './standingLooks';
+
+/** Where a boxer stands, for a row of a list. */
+export function StandingLine({ boxer }: { boxer: Pick<BoxerRow, 'id' | 'standing'> }): ReactNode {
+  const { t } = useTranslation();
+  const { tw } = useLook();
+  const now = useServerNow(MINUTE);
+  const { state, nextBout } = boxer.standing;
+  const doubtful = useOffline() && isFleeting(state);
+  const { icon, tone } = STANDING_LOOKS[state];
+  const accent = doubtful || tone === 'neutral' ? 'quiet' : tone === 'amber' ? 'amber' : 'green';
+  const line = standingLine(t, boxer, now);
+  return (
+    <View style={tw`flex-row gap-1.5`}>
+      <View style={tw`pt-0.5`}>
+        <Icon name={doubtful ? 'history' : icon} size={16} color={accent} />
+      </View>
+      <Text
+        variant={nextBout && !doubtful ? 'label' : 'small'}
+        color={isFleeting(state) ? accent : nextBout ? 'text' : 'quiet'}
+        style={tw`shrink`}
+      >
+        {doubtful ? t('following.lastKnown', { line }) : line}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,92 @@
+import { clockOf } from '@boxing/core/time';
+import { stageName } from '@boxing/core/wording/boxing';
+import { capitalized, dotted } from '@boxing/core/wording/phrases';
+import { estimatedClock, hallDayName, type AwaitedBout, type HallNow } from '@boxing/core/wording/standing';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text } from '../kit';
+import { useLook } from '../theme';
+
+interface FigureProps {
+  over: string;
+  /** `null` while it is not known; `under` then says so. */
+  figure: string | null;
+  under: string | null;
+  end?: boolean;
+}
+
+function Figure({ over, figure, under, end }: FigureProps): ReactNode {
+  const { tw } = useLook();
+  const align = tw.style(end && 'text-right');
+  return (
+    <View style={tw.style('shrink', !end && 'grow')}>
+      <Text variant="tiny" weight="semibold" color="quiet" style={align}>
+        {capitalized(over)}
+      </Text>
+      <Text
+        variant="h1"
+        color={figure ? 'text' : 'quiet'}
+        aria-hidden={!figure}
+        maxFontSizeMultiplier={1.3}
+        style={align}
+      >
+        {capitalized(figure ?? '—')}
+      </Text>
+      {under && (
+        <Text variant="tiny" color="quiet" style={align}>
+          {under}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** The two things that a parent looks for, when and where, in large figures. */
+export function StartFigures({
+  bout,
+  hall,
+  stale,
+}: {
+  bout: AwaitedBout;
+  hall: HallNow;
+  stale: boolean;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { tw } = useLook();
+  const planned = bout.plannedAt && clockOf(bout.plannedAt);
+  const estimated = estimatedClock(bout);
+  const day = bout.day && hallDayName(t, bout.day, hall);
+  const besidePlan = planned && t('following.plannedAt', { time: planned });
+  return (
+    <View style={tw`flex-row gap-3`}>
+      {bout.status === 'called' && !stale ? (
+        <Figure over={t('following.underWay')} figure={t('following.now')} under={besidePlan} />
+      ) : estimated ? (
+        <Figure
+          over={dotted(day, t('following.estimate'))}
+          figure={`≈\u00A0${estimated}`}
+          under={besidePlan}
+        />
+      ) : (
+        <Figure
+          over={day ?? t('following.when')}
+          figure={planned}
+          under={t(planned ? 'following.planned' : 'following.noTime')}
+        />
+      )}
+      <Figure
+        end
+        over={stageName(t, bout.stage)}
+        figure={bout.ring === null ? null : t('boxing.ring', { ring: bout.ring })}
+        under={
+          bout.ring === null
+            ? t('following.noRing')
+            : bout.number === null
+              ? null
+              : t('boxing.boutNumber', { number: bout.number })
+        }
+      />
+    </View>
+  );
+}
