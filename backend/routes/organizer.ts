@@ -1,9 +1,7 @@
 import { found } from '@boxing/core/refusal';
 import { id, idParams } from '@boxing/core/schemas/fields';
 import {
-  boutPatchSchema,
   documentReportSchema,
-  organizerBoutSchema,
   storedDocumentSchema,
   tournamentDocumentSchema,
 } from '@boxing/core/schemas/organizer';
@@ -14,7 +12,7 @@ import { organizerScope } from '../http/access';
 import { DONE, doneSchema, type Api } from '../http/api';
 import { storedDocument } from '../resources/document';
 import { putDocument } from '../services/documents';
-import { changeBout, editTournament, removeTournament } from '../services/tournaments';
+import { editTournament, removeTournament } from '../services/tournaments';
 
 const MAX_DOCUMENT_BYTES = 16 * 1024 * 1024;
 
@@ -48,19 +46,6 @@ export function organizerRoutes(root: Api, context: Context): void {
         },
       },
       ({ params }) => storedDocument(catalog, found(catalog.views.get(params.id), 'tournament').state),
-    );
-
-    api.patch(
-      '/api/organizer/bouts/:id',
-      {
-        schema: {
-          summary: 'Call, score, correct or move a bout',
-          params: idParams,
-          body: boutPatchSchema,
-          response: { 200: organizerBoutSchema },
-        },
-      },
-      ({ params, body }) => changeBout(context, params.id, body),
     );
 
     api.delete(
