@@ -166,6 +166,12 @@ CREATE TABLE "follows" (
 	CONSTRAINT "follows_user_id_boxer_id_pk" PRIMARY KEY("user_id","boxer_id")
 );
 --> statement-breakpoint
+CREATE TABLE "photos" (
+	"id" text PRIMARY KEY NOT NULL,
+	"boxer_id" text NOT NULL,
+	"jpeg" "bytea" NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "coach_approvals" (
 	"phone" text PRIMARY KEY NOT NULL,
 	"club_id" text NOT NULL
@@ -191,6 +197,7 @@ ALTER TABLE "entries" ADD CONSTRAINT "entries_coach_id_users_id_fk" FOREIGN KEY 
 ALTER TABLE "sent_documents" ADD CONSTRAINT "sent_documents_tournament_id_tournaments_id_fk" FOREIGN KEY ("tournament_id") REFERENCES "public"."tournaments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_boxer_id_boxers_id_fk" FOREIGN KEY ("boxer_id") REFERENCES "public"."boxers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_boxer_id_boxers_id_fk" FOREIGN KEY ("boxer_id") REFERENCES "public"."boxers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "coach_approvals" ADD CONSTRAINT "coach_approvals_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ring_staff" ADD CONSTRAINT "ring_staff_tournament_id_tournaments_id_fk" FOREIGN KEY ("tournament_id") REFERENCES "public"."tournaments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sign_ins_user_id_index" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
@@ -205,4 +212,5 @@ CREATE INDEX "categories_tournament_id_index" ON "categories" USING btree ("tour
 CREATE INDEX "clubs_revision_index" ON "clubs" USING btree ("revision");--> statement-breakpoint
 CREATE INDEX "entries_boxer_id_index" ON "entries" USING btree ("boxer_id");--> statement-breakpoint
 CREATE INDEX "entries_coach_id_index" ON "entries" USING btree ("coach_id");--> statement-breakpoint
-CREATE INDEX "follows_boxer_id_index" ON "follows" USING btree ("boxer_id");
+CREATE INDEX "follows_boxer_id_index" ON "follows" USING btree ("boxer_id");--> statement-breakpoint
+CREATE INDEX "photos_boxer_id_index" ON "photos" USING btree ("boxer_id");
