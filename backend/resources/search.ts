@@ -1,6 +1,8 @@
 import { boxerRowSchema } from '@boxing/core/schemas/public';
+import type { LineUp } from '@boxing/core/schemas/search';
 import type { SearchPage } from '@boxing/core/search/searchIndex';
 import { MINUTE } from '@boxing/core/time';
+import type { TournamentView } from '@boxing/core/tournament/view';
 import { LRUCache } from 'lru-cache';
 import type { Catalog } from '../catalog/catalog';
 import { boxerRow } from './boxers';
@@ -39,4 +41,32 @@ export function searchEncoder(catalog: Catalog): (page: SearchPage, now: number)
     const start = Buffer.from(`${JSON.stringify(counts).slice(0, -1)},"matches":[`);
     return Buffer.concat([start, ...list(matches), SIMILAR, ...list(similar), END]);
   };
+}
+
+export function lineUpOf(catalog: Catalog, view: TournamentView, now: number): LineUp {
+  const members = [...view.participants()].map(([id, { categoryId }]) => ({
+    ...catalog.publicBoxer(id)!,
+    categoryId,
+  }));
+  const clubs = [...new Set(members.map(({ clubId }) => clubId))].map((id) => catalog.clubs.get(id)!);
+  const categories = view.categories();
+  const [clubAt, categoryAt] = [placesIn(clubs), placesIn(categories)];
+  return {
+    tournament: view.header(now),
+    clubs,
+    categories,
+    boxers: members.map(({ id, surname, name, birthDate, sex, clubId, categoryId }) => [
+      id,
+      surname,
+      name,
+      parseInt(birthDate),
+      sex,
+      clubAt.get(clubId)!,
+      categoryAt.get(categoryId) ?? -1,
+    ]),
+  };
+}
+
+function placesIn(list: { id: string }[]): Map<string | null, number> {
+  return new Map(list.map(({ id }, place) => [id, place]));
 }

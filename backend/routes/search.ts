@@ -1,9 +1,11 @@
-import { id } from '@boxing/core/schemas/fields';
-import { searchQuerySchema, searchResultSchema } from '@boxing/core/schemas/search';
+import { found } from '@boxing/core/refusal';
+import { id, idParams } from '@boxing/core/schemas/fields';
+import { lineUpSchema, searchQuerySchema, searchResultSchema } from '@boxing/core/schemas/search';
 import type { FastifyReply } from 'fastify';
 import type { Context } from '../context';
 import { filter, type Api } from '../http/api';
-import { searchEncoder } from '../resources/search';
+import { sendShared } from '../http/shared-reply';
+import { lineUpOf, searchEncoder } from '../resources/search';
 import { BoxerSearch } from '../services/search';
 
 export function searchRoutes(api: Api, { catalog, clock }: Context): void {
@@ -25,6 +27,22 @@ export function searchRoutes(api: Api, { catalog, clock }: Context): void {
       (reply as FastifyReply)
         .type('application/json; charset=utf-8')
         .send(encode(search.find(query, now), now));
+    },
+  );
+
+  api.get(
+    '/api/tournaments/:id/line-up',
+    {
+      schema: {
+        summary: "A tournament's public boxers, which the app keeps for searching offline",
+        params: idParams,
+        response: { 200: lineUpSchema },
+      },
+    },
+    ({ params }, reply) => {
+      const now = clock.now();
+      const view = found(catalog.views.get(params.id), 'tournament');
+      sendShared(reply, view, `line-up/${view.header(now).status}`, () => lineUpOf(catalog, view, now));
     },
   );
 }

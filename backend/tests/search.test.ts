@@ -95,6 +95,19 @@ test('a long list comes in pages that miss and repeat nobody', async () => {
   expect(ids([...first.matches, ...second.matches]).sort()).toEqual(lines('n', 32).sort());
 });
 
+test('the line-up for offline search holds the public boxers alone', async () => {
+  const spring = tournamentOf('spring', [lines('n', 2)], NEXT_MONTH);
+  spring.categories[0].draw = [];
+  spring.entries[0].status = 'submitted';
+  await site.publish(spring);
+  expect(await site.guest.ok.get('/tournaments/spring/line-up')).toMatchObject({
+    tournament: { id: 'spring', status: 'upcoming' },
+    clubs: [{ name: 'Алау' }],
+    categories: [{ weightClass: '-46' }],
+    boxers: [['n2', 'Ким', 'Артём', 2012, 'M', 0, 0]],
+  });
+});
+
 test('a restarted server finds the same boxers', async () => {
   await site.close();
   site = await startSite({ engine });

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { QUERY_LENGTH } from '../vocabulary';
+import { QUERY_LENGTH, SEXES } from '../vocabulary';
 import { id } from './fields';
-import { boxerRowSchema } from './public';
+import { boxerRowSchema, categorySchema, clubSchema, tournamentSchema } from './public';
 
 export const searchQuerySchema = z.object({
   q: z.string().max(QUERY_LENGTH.max, 'too_long').default(''),
@@ -20,5 +20,18 @@ export const searchResultSchema = z.object({
   nextOffset: z.int().nullable(),
 });
 
+/** A tournament's public boxers for searching offline, packed so that the largest one fits in a phone's cache. */
+export const lineUpSchema = z.object({
+  tournament: tournamentSchema,
+  clubs: z.array(clubSchema),
+  categories: z.array(categorySchema),
+  boxers: z
+    .array(z.tuple([z.string(), z.string(), z.string(), z.int(), z.enum(SEXES), z.int(), z.int()]))
+    .describe(
+      'Id, surname, name, birth year, sex, and the places in `clubs` and in `categories` (-1 for none)',
+    ),
+});
+
+export type LineUp = z.infer<typeof lineUpSchema>;
 export type SearchQuery = z.infer<typeof searchQuerySchema>;
 export type SearchResult = z.infer<typeof searchResultSchema>;

@@ -1,0 +1,87 @@
+import type { BoxerRow, Tournament } from '@boxing/core/schemas/public';
+import type { LineUp, SearchResult } from '@boxing/core/schemas/search';
+import { MINUTE } from '@boxing/core/time';
+import { useIsFocused } from '@react-navigation/native';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useIsFetching,
+  useQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+import { http } from '../services/http';
+import { keys } from '../services/keys';
+import { lineUpKey, savedBoxers } from '../services/savedBoxers';
+import { serverTime } from '../services/serverClock';
+import { useOffline } from '../store/connection';
+import { useLiveTournaments } from './useLive';
+
+interface Source {
+  /** What these rows answer, which is an earlier query while a newer one is under way. */
+  query: string;
+  /** Set when the rows come from this phone's cache: the tournaments that it holds. */
+  savedTournaments?: Tournament[];
+}
+
+export type Found = Source & Omit<SearchResult, 'nextOffset'>;
+
+function joinPages({ pages }: InfiniteData<Source & SearchResult>): Found {
+  // A boxer added between two pages shifts the list, which would repeat a row.
+  const seen = new Set<string>();
+  const isNew = ({ id }: BoxerRow): boolean => !seen.has(id) && Boolean(seen.add(id));
+  return {
+    ...pages[0]!,
+    matches: pages.flatMap(({ matches }) => matches).filter(isNew),
+    similar: pages.flatMap(({ similar }) => similar).filter(isNew),
+  };
+}
+
+/** Each query has its own key, so a late reply cannot replace a newer one. Offline, the phone's cache answers. */
+export function useSearch(query: string, tournamentId?: string): UseInfiniteQueryResult<Found> {
+  const offline = useOffline();
+  const focused = useIsFocused();
+  const search = useInfiniteQuery({
+    queryKey: keys.search(query, tournamentId, offline),
+    queryFn: async ({ pageParam: offset, signal }): Promise<Source & SearchResult> => {
+      if (!offline) {
+        return {
+          query,
+          ...(await http.get<SearchResult>('/boxers', { query: { q: query, tournamentId, offset }, signal })),
+        };
+      }
+      const saved = savedBoxers();
+      return {
+        query,
+        savedTournaments: saved.tournaments,
+        ...saved.search(query, tournamentId, offset, serverTime(Date.now())),
+      };
+    },
+    initialPageParam: 0,
+    getNextPageParam: ({ nextOffset }) => nextOffset,
+    select: joinPages,
+    placeholderData: keepPreviousData,
+    subscribed: focused,
+  });
+  const shown = focused && search.data ? [...search.data.matches, ...search.data.similar] : [];
+  useLiveTournaments(
+    shown.map(({ standing: { tournament } }) => (tournament?.status === 'ongoing' ? tournament.id : null)),
+  );
+  return search;
+}
+
+/** Whether a typed query awaits its first reply. */
+export function useIsSearching(): boolean {
+  return useIsFetching({ queryKey: keys.search(), predicate: ({ state }) => state.data === undefined }) > 0;
+}
+
+/** Puts a tournament's boxers in the offline cache, where search finds them with no signal. */
+export function useKeepForSearch(tournamentId: string): void {
+  useQuery({
+    queryKey: lineUpKey(tournamentId),
+    queryFn: ({ signal }) =>
+      http.get<LineUp>(`/tournaments/${encodeURIComponent(tournamentId)}/line-up`, { signal }),
+    staleTime: 5 * MINUTE,
+    notifyOnChangeProps: [],
+  });
+}
