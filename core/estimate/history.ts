@@ -21,6 +21,8 @@ export interface History {
 const ONE_SITTING = 1.5 * MINUTE;
 /** So many of the latest sittings show the secretary's habit. */
 const HABIT = 3;
+/** A mark this long before the ring's planned opening is paperwork or a rehearsal. */
+const EARLIEST_OPENING = 45 * MINUTE;
 
 /** A moment at which the first `done` bouts of the day are known to have left the ring. */
 interface Mark {
@@ -83,7 +85,10 @@ function changeoverOf(boxed: readonly SlottedBout[]): number {
 /** `null` until a bout has taken the ring. Bouts count in the order in which they were really boxed. */
 export function readHistory(queue: readonly SlottedBout[]): History | null {
   const seenAt = (bout: QueuedBout): number => startOf(bout) ?? bout.finishedAt!;
-  const boxed = queue.filter(tookTheRing).sort((a, b) => seenAt(a) - seenAt(b));
+  const opening = (queue[0]?.plannedAt ?? -Infinity) - EARLIEST_OPENING;
+  const boxed = queue
+    .filter((bout) => tookTheRing(bout) && seenAt(bout) >= opening)
+    .sort((a, b) => seenAt(a) - seenAt(b));
   const last = boxed.at(-1);
   if (!last) return null;
   const marks = marksOf(boxed);

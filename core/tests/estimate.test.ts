@@ -37,6 +37,10 @@ describe('the estimated start', () => {
     expect(starts([], 0)).toEqual([]);
   });
 
+  it('takes no notice of a result or a call entered long before the ring opens', () => {
+    expect(starts([done(0, null, -900, 'dsq'), called(10, -120), ...waiting(20, 30)], -100)).toEqual([]);
+  });
+
   it('keeps to the plan on a ring that does', () => {
     expectNear(starts([...ran(10), ...waiting(60, 70, 80)], 52), [60, 70, 80]);
   });
