@@ -2,6 +2,7 @@
 import { Command } from 'commander';
 import { version } from '../../package.json';
 import { plainError } from '../database/errors';
+import { addDemoCommand } from './demo';
 import { addServeCommand } from './serve';
 
 const program = new Command('boxing-tournament')
@@ -9,6 +10,7 @@ const program = new Command('boxing-tournament')
   .version(version)
   .showHelpAfterError('Add --help to see what it takes.');
 
+addDemoCommand(program);
 addServeCommand(program);
 
 await program.parseAsync().catch((error: Error) => {
