@@ -9,6 +9,7 @@ import { texts } from '../services/texts';
 import { useAccount } from '../store/account';
 import { useOffline } from '../store/connection';
 import { usePreferences } from '../store/preferences';
+import { useSignInProgress } from '../store/signInProgress';
 import { showToast } from '../store/toast';
 import { useMe } from './useMe';
 
@@ -50,7 +51,16 @@ function usePreferenceSync(): void {
   }, [me, offline, unsent]);
 }
 
+/** Reopens Sign-in if the app was killed there while a code was on its way. */
+function useSignInResumption(): void {
+  useEffect(() => {
+    const { openWith, code } = useSignInProgress.getState();
+    if (openWith && code && code.validUntil > Date.now()) navigationRef.navigate('SignIn', openWith);
+  }, []);
+}
+
 export function useAccountWatch(): void {
+  useSignInResumption();
   useRefusedToken();
   usePreferenceSync();
 }

@@ -16,7 +16,7 @@ interface WriteOptions<Input, Output> {
   queue?: string;
 }
 
-interface Write<Input> {
+export interface Write<Input> {
   /** Gives whether it was saved, and never rejects. */
   run: (input: Input) => Promise<boolean>;
   pending: boolean;

@@ -1,5 +1,7 @@
 import type { Me, SignedIn } from '@boxing/core/schemas/account';
 import { useAccount } from '../store/account';
+import { useSignInProgress } from '../store/signInProgress';
+import { http } from './http';
 import { keys } from './keys';
 import { saveCache } from './offlineCache';
 import { queryClient } from './queryClient';
@@ -21,6 +23,7 @@ export async function openAccount({ token, me }: SignedIn): Promise<void> {
   await writeToken(token);
   setMe(me);
   useAccount.setState({ token });
+  useSignInProgress.setState(useSignInProgress.getInitialState());
 }
 
 /** Leaves nothing of the account on this device. It needs no network. */
@@ -36,4 +39,15 @@ export async function forgetAccount(): Promise<void> {
     saveCache(),
     ...[...cleanUps].map(async (cleanUp) => cleanUp()),
   ]);
+}
+
+/** This device is signed out even if the backend cannot be told: nobody else holds the token. */
+export async function signOut(): Promise<void> {
+  const token = useAccount.getState().token ?? undefined;
+  await Promise.allSettled([forgetAccount(), http.post('/auth/sign-out', undefined, { token })]);
+}
+
+export async function deleteAccount(): Promise<void> {
+  await http.delete('/me');
+  await forgetAccount();
 }

@@ -3,6 +3,7 @@ import type { KazakhTexts } from '../shape';
 export const account: KazakhTexts['account'] = {
   signIn: 'Кіру',
   signInTitle: 'Кіру',
+  byPhone: 'Телефон нөмірі арқылы',
   whySignIn: 'Боксшыларды бақылап, жекпе-жек туралы хабарлама алу үшін. Бұл тегін.',
   whyFollow: 'Кірсеңіз, жекпе-жек туралы алдын ала ескертеміз. Жазылым өзі қосылады.',
   phone: 'Телефон нөмірі',

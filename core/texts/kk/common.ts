@@ -13,10 +13,11 @@ export const common: KazakhTexts['common'] = {
   retry: 'Қайталау',
   save: 'Сақтау',
   undo: 'Қайтару',
+  ownLanguage: { name: 'Қазақша', short: 'Қаз' },
   offline: 'Сіз желіде емессіз',
   offlineBanner: 'Сіз желіде емессіз. Сақталған деректер көрсетілген',
   start: {
-    findBoxer: 'Боксшыны тегі бойынша табу',
+    findBoxer: 'Боксшыны табу',
     empty: 'Әзірге турнир жоқ',
     emptyHint: {
       upcoming: 'Ұйымдастырушы жариялаған бойда турнир осында шығады.',
@@ -24,7 +25,6 @@ export const common: KazakhTexts['common'] = {
       finished: 'Өткен турнирлердің торлары мен жүлдегерлері осында сақталады.',
     },
     segments: { upcoming: 'Алдағы', ongoing: 'Өтуде', finished: 'Аяқталған' },
-    status: { upcoming: 'Алда', ongoing: 'Қазір өтуде', finished: 'Аяқталды' },
     rings_one: '{{count}} ринг',
     rings_other: '{{count}} ринг',
     more: 'Тағы көрсету',

@@ -113,7 +113,7 @@ export function Segments<T>({
     <View
       role={radio ? 'radiogroup' : 'tablist'}
       aria-label={label}
-      style={tw`flex-row flex-wrap rounded-2xl border border-line bg-field p-0.75`}
+      style={tw`flex-row flex-wrap rounded-2xl border border-line bg-card p-0.75`}
     >
       {options.map((option) => {
         const selected = option.value === value;

@@ -38,7 +38,7 @@ export function CountdownRing({
           <Circle {...circle} stroke={colors[fill]} />
           <Circle
             {...circle}
-            stroke={colors[ink]}
+            stroke={tone === 'green' ? colors.brand : colors.amberBright}
             strokeLinecap="round"
             strokeDasharray={[length, length]}
             strokeDashoffset={length * (1 - Math.min(1, Math.max(0, remaining)))}
