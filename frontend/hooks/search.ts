@@ -15,6 +15,7 @@ import { keys } from '../services/keys';
 import { lineUpKey, savedBoxers } from '../services/savedBoxers';
 import { serverTime } from '../services/serverClock';
 import { useOffline } from '../store/connection';
+import { queries } from './queries';
 import { useLiveTournaments } from './useLive';
 
 interface Source {
@@ -41,7 +42,10 @@ function joinPages({ pages }: InfiniteData<Source & SearchResult>): Found {
 export function useSearch(query: string, tournamentId?: string): UseInfiniteQueryResult<Found> {
   const offline = useOffline();
   const focused = useIsFocused();
-  const search = useInfiniteQuery({
+  // All running tournaments and not just those of the rows, or each keystroke could reopen the stream.
+  const tournaments = useQuery(queries.tournaments).data?.tournaments ?? [];
+  useLiveTournaments(tournaments.filter(({ status }) => focused && status === 'ongoing').map(({ id }) => id));
+  return useInfiniteQuery({
     queryKey: keys.search(query, tournamentId, offline),
     queryFn: async ({ pageParam: offset, signal }): Promise<Source & SearchResult> => {
       if (!offline) {
@@ -54,7 +58,7 @@ export function useSearch(query: string, tournamentId?: string): UseInfiniteQuer
       return {
         query,
         savedTournaments: saved.tournaments,
-        ...saved.search(query, tournamentId, offset, serverTime(Date.now())),
+        ...saved.search(query, tournamentId, offset, serverTime()),
       };
     },
     initialPageParam: 0,
@@ -63,11 +67,6 @@ export function useSearch(query: string, tournamentId?: string): UseInfiniteQuer
     placeholderData: keepPreviousData,
     subscribed: focused,
   });
-  const shown = focused && search.data ? [...search.data.matches, ...search.data.similar] : [];
-  useLiveTournaments(
-    shown.map(({ standing: { tournament } }) => (tournament?.status === 'ongoing' ? tournament.id : null)),
-  );
-  return search;
 }
 
 /** Whether a typed query awaits its first reply. */

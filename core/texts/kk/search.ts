@@ -9,6 +9,7 @@ export const search: KazakhTexts['search'] = {
   tooShort: 'Кемінде 2 әріп енгізіңіз',
   recent: 'Соңғы іздеулер',
   clearRecent: 'Соңғы іздеулерді тазалау',
+  recentCleared: 'Соңғы іздеулер тазаланды',
   followed: 'Жазылымдарыңыз',
   found_one: '{{count}} боксшы табылды',
   found_other: '{{count}} боксшы табылды',

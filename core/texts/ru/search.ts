@@ -7,6 +7,7 @@ export const search = {
   tooShort: 'Введите хотя бы 2 буквы',
   recent: 'Недавние запросы',
   clearRecent: 'Очистить недавние запросы',
+  recentCleared: 'Недавние запросы очищены',
   followed: 'Вы следите',
   found_one: 'Найден {{count}} боксёр',
   found_few: 'Найдено {{count}} боксёра',

@@ -1,0 +1,95 @@
+import type { BoxerRow } from '@boxing/core/schemas/public';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useFollows } from '../../hooks/follows';
+import { setRecentSearches, useRecentSearches } from '../../store/recentSearches';
+import { showToast } from '../../store/toast';
+import { FollowButton } from '../following/FollowButton';
+import { Button, Caption, Chip, EmptyNote, IconLine } from '../kit';
+import { List } from '../kit/List';
+import { useLook } from '../theme';
+import { FoundBoxer } from './FoundBoxer';
+
+interface BeforeTypingProps {
+  /** Something is typed, but too little to search for. */
+  tooShort: boolean;
+  header?: ReactNode;
+  onSearch: (query: string) => void;
+  onOpen: (boxer: BoxerRow) => void;
+}
+
+function RecentSearches({
+  queries,
+  onSearch,
+}: {
+  queries: string[];
+  onSearch: (query: string) => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { tw } = useLook();
+  function clear(): void {
+    setRecentSearches([]);
+    showToast({
+      text: t('search.recentCleared'),
+      action: { title: t('common.undo'), onPress: () => setRecentSearches(queries) },
+    });
+  }
+  return (
+    <View>
+      <View style={tw`flex-row items-center justify-between`}>
+        <View style={tw`-mt-1 shrink`}>
+          <Caption>{t('search.recent')}</Caption>
+        </View>
+        <Button
+          small
+          variant="plain"
+          title={t('common.clear')}
+          label={t('search.clearRecent')}
+          style={tw`px-1`}
+          onPress={clear}
+        />
+      </View>
+      <View style={tw`flex-row flex-wrap gap-2`}>
+        {queries.map((query) => (
+          <Chip key={query} icon="history" title={query} onPress={() => onSearch(query)} />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+/** Recent searches and followed boxers, or a first-time hint. */
+export function BeforeTyping({ tooShort, header, onSearch, onOpen }: BeforeTypingProps): ReactNode {
+  const { t } = useTranslation();
+  const { tw } = useLook();
+  const queries = useRecentSearches((recent) => recent.queries);
+  const { boxers } = useFollows();
+  const top = (
+    <View style={tw`gap-3`}>
+      {header}
+      {tooShort && (
+        <View role="status" style={tw`px-1`}>
+          <IconLine icon="keyboard">{t('search.tooShort')}</IconLine>
+        </View>
+      )}
+      {queries.length > 0 && <RecentSearches queries={queries} onSearch={onSearch} />}
+      {boxers.length > 0 ? (
+        <Caption>{t('search.followed')}</Caption>
+      ) : (
+        <EmptyNote icon="person-search" title={t('search.startTitle')} text={t('search.startHint')} />
+      )}
+    </View>
+  );
+  return (
+    <List
+      gap={10}
+      data={boxers}
+      keyExtractor={({ id }) => id}
+      ListHeaderComponent={top}
+      renderItem={({ item }) => (
+        <FoundBoxer boxer={item} action={<FollowButton compact boxer={item} />} onOpen={() => onOpen(item)} />
+      )}
+    />
+  );
+}
