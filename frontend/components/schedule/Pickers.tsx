@@ -1,0 +1,45 @@
+import type { Tournament } from '@boxing/core/schemas/public';
+import { fullDate, weekdayName } from '@boxing/core/wording/dates';
+import { capitalized } from '@boxing/core/wording/phrases';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chips, DayTile, Strip } from '../kit';
+
+interface PickerProps<T> {
+  value: T;
+  onChange: (value: T) => void;
+}
+
+export function ringsOf({ rings }: Tournament): number[] {
+  return Array.from({ length: rings }, (_, index) => index + 1);
+}
+
+export function DayPicker(props: PickerProps<string> & { days: string[]; today: string }): ReactNode {
+  const { days, today, value, onChange } = props;
+  const { t } = useTranslation();
+  return (
+    <Strip label={t('tournament.days')}>
+      {days.map((day) => (
+        <DayTile
+          key={day}
+          top={day === today ? capitalized(t('boxing.today')) : weekdayName(t, day)}
+          day={Number(day.slice(8))}
+          label={fullDate(t, day)}
+          selected={day === value}
+          onPress={() => onChange(day)}
+        />
+      ))}
+    </Strip>
+  );
+}
+
+/** `null` is all rings. */
+export function RingPicker(props: PickerProps<number | null> & { tournament: Tournament }): ReactNode {
+  const { tournament, ...choice } = props;
+  const { t } = useTranslation();
+  const options = [
+    { value: null, title: t('tournament.allRings') },
+    ...ringsOf(tournament).map((ring) => ({ value: ring, title: capitalized(t('boxing.ring', { ring })) })),
+  ];
+  return <Chips {...choice} label={t('tournament.rings')} options={options} />;
+}

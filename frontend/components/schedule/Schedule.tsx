@@ -1,0 +1,65 @@
+import type { Bout, TournamentDetail } from '@boxing/core/schemas/public';
+import { hallDay, MINUTE } from '@boxing/core/time';
+import { useQuery } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { queries } from '../../hooks/queries';
+import { useServerNow } from '../../hooks/useServerNow';
+import { Loaded } from '../frame/Loaded';
+import { EmptyNote } from '../kit';
+import { List } from '../kit/List';
+import { useLook } from '../theme';
+import { DayPicker, RingPicker, ringsOf } from './Pickers';
+import { RingHeading, ScheduleRow } from './Rows';
+
+/** A ring's number stands before its bouts, as their heading. */
+type Item = Bout | number;
+
+export function Schedule({ tournament }: { tournament: TournamentDetail }): ReactNode {
+  const { t } = useTranslation();
+  const { tw } = useLook();
+  const { id, days, utcOffset } = tournament;
+  const today = hallDay(useServerNow(MINUTE), utcOffset);
+  const [chosenDay, setDay] = useState<string>();
+  const [ring, setRing] = useState<number | null>(null);
+  const day = days.find((one) => one === chosenDay) ?? days.find((one) => one >= today) ?? days.at(-1);
+  // All rings come in one reply, so that switching between them needs no signal.
+  const query = useQuery({ ...queries.schedule(id, { day }), enabled: day !== undefined });
+  if (day === undefined)
+    return (
+      <EmptyNote icon="event-note" title={t('tournament.noSchedule')} text={t('tournament.noScheduleHint')} />
+    );
+
+  const bouts = query.data?.bouts;
+  const boutsOn = (one: number): Bout[] => bouts?.filter((bout) => bout.ring === one) ?? [];
+  const items: Item[] = bouts
+    ? [
+        ...(ring ? [ring] : ringsOf(tournament)).flatMap((one) => [one, ...boutsOn(one)]),
+        ...bouts.filter((bout) => ring === null && bout.ring === null),
+      ]
+    : [];
+  return (
+    <List
+      gap={10}
+      data={items}
+      keyExtractor={(item) => (typeof item === 'number' ? `ring/${item}` : item.id)}
+      getItemType={(item) => typeof item}
+      renderItem={({ item }) =>
+        typeof item === 'number' ? (
+          <RingHeading tournamentId={id} ring={item} boutCount={boutsOn(item).length} />
+        ) : (
+          <ScheduleRow bout={item} />
+        )
+      }
+      onRefresh={query.refetch}
+      ListHeaderComponent={
+        <View style={tw`gap-2.5`}>
+          <DayPicker days={days} today={today} value={day} onChange={setDay} />
+          <RingPicker tournament={tournament} value={ring} onChange={setRing} />
+          <Loaded query={query}>{() => null}</Loaded>
+        </View>
+      }
+    />
+  );
+}

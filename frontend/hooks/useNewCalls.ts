@@ -1,0 +1,24 @@
+import type { Bout } from '@boxing/core/schemas/public';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { useConnection } from '../store/connection';
+
+/**
+ * Reports each bout that becomes called while the app is watching. A stored copy proves nothing, so the first
+ * reply after opening, waking or reconnecting only sets what is already known. `readAt` is when `bouts` were fetched.
+ */
+export function useNewCalls(bouts: Bout[] | undefined, readAt: number, onCall: (bout: Bout) => void): void {
+  const watching = useConnection(({ foreground, offline }) => foreground && !offline);
+  const report = useEffectEvent(onCall);
+  const staleAt = useRef(readAt);
+  const known = useRef<Set<string>>(undefined);
+  useEffect(() => {
+    if (!watching) {
+      staleAt.current = readAt;
+      known.current = undefined;
+    }
+    if (!bouts || readAt === staleAt.current) return;
+    const called = bouts.filter(({ status }) => status === 'called');
+    for (const bout of called) if (known.current?.has(bout.id) === false) report(bout);
+    known.current = new Set(called.map(({ id }) => id));
+  }, [bouts, readAt, watching]);
+}
