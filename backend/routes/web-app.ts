@@ -31,6 +31,6 @@ export async function webAppRoutes(api: Api, { settings: { webAppDir } }: Contex
     const path = params['*'] || 'index.html';
     return reply
       .header('vary', 'accept-encoding')
-      .sendFile(encodeURI(path), HASHED_NAME.test(path) ? { maxAge: '1y', immutable: true } : {});
+      .sendFile(path, HASHED_NAME.test(path) ? { maxAge: '1y', immutable: true } : {});
   });
 }
