@@ -1,10 +1,13 @@
 /** Bundles the command line, with the backend and core, into dist/cli.js. Libraries stay outside it. */
+import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { build } from 'esbuild';
-import { dependencies } from '../package.json';
+
+const ROOT = join(import.meta.dirname, '..');
+const { dependencies } = JSON.parse(readFileSync(join(ROOT, 'package.json'), 'utf8'));
 
 const { metafile } = await build({
-  absWorkingDir: join(import.meta.dirname, '..'),
+  absWorkingDir: ROOT,
   entryPoints: ['backend/commands/cli.ts'],
   outfile: 'dist/cli.js',
   bundle: true,

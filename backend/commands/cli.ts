@@ -3,6 +3,8 @@ import { Command } from 'commander';
 import { version } from '../../package.json';
 import { plainError } from '../database/errors';
 import { addDemoCommand } from './demo';
+import { addBackupCommand } from './backup';
+import { addRestoreCommand } from './restore';
 import { addServeCommand } from './serve';
 
 const program = new Command('boxing-tournament')
@@ -12,6 +14,8 @@ const program = new Command('boxing-tournament')
 
 addDemoCommand(program);
 addServeCommand(program);
+addBackupCommand(program);
+addRestoreCommand(program);
 
 await program.parseAsync().catch((error: Error) => {
   console.error(plainError(error).message);

@@ -1,6 +1,6 @@
 import type { Command } from 'commander';
 import { systemClock } from '../clock';
-import { openStore } from '../database/store';
+import { nameOf, openStore } from '../database/store';
 import { gatewayMessenger } from '../messenger/gateway';
 import { buildServer } from '../server';
 import { builtWebApp, listenUntilStopped } from './running';
@@ -18,7 +18,7 @@ async function serve(): Promise<void> {
   });
   const address = await listenUntilStopped(api, where, () => engine.close());
 
-  console.log(`Serving at ${address}, with data in ${'url' in location ? 'PostgreSQL' : location.folder}.`);
+  console.log(`Serving at ${address}, with data in ${nameOf(location)}.`);
   if (!gateway) console.log('Sign-in is off until GATEWAY_URL and GATEWAY_SECRET are set.');
   if (!webAppDir) console.log('Only the API is served until `npm run build` has built the web app.');
 }

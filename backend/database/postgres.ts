@@ -1,23 +1,43 @@
-import { drizzle } from 'drizzle-orm/node-postgres';
+import { DrizzleQueryError, sql } from 'drizzle-orm';
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
-import { MIGRATIONS_DIR } from '../paths';
 import type { Engine, NoticeHandler } from './engine';
+import { plainError } from './errors';
+import { formatOf, MIGRATIONS, refuseNewerFormat } from './format';
 
 const RECONNECT_MS = 1000;
+/** A server that freezes or loses its network inside a write would otherwise keep the others from writing. */
+const ABANDONED_TRANSACTION_MS = 30_000;
 
 /** A broken connection already fails the query that was using it; unheard, its event would end the process. */
 function ignore(): void {}
 
-async function migrateAlone(config: pg.ClientConfig): Promise<void> {
-  const client = new pg.Client(config).on('error', ignore);
-  await client.connect();
-  try {
-    await client.query("select pg_advisory_lock(hashtext('migrations'))");
-    await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIR });
-  } finally {
-    await client.end();
-  }
+function configOf(connectionString: string): pg.ClientConfig {
+  return {
+    connectionString,
+    connectionTimeoutMillis: 5000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+  };
+}
+
+/** Runs `work` on a connection of its own, and leaves the database's format as it is. */
+export async function withConnection(
+  url: string,
+  work: (db: NodePgDatabase) => Promise<void>,
+): Promise<void> {
+  const client = new pg.Client(configOf(url)).on('error', ignore);
+  await client.connect().catch((error: Error) => {
+    throw new Error(`Cannot reach PostgreSQL (${plainError(error).message}). Check DATABASE_URL.`);
+  });
+  await work(drizzle(client)).finally(() => client.end());
+}
+
+async function migrateAlone(db: NodePgDatabase): Promise<void> {
+  await db.execute(sql`select pg_advisory_lock(hashtext('migrations'))`);
+  await migrate(db, MIGRATIONS);
+  refuseNewerFormat(await formatOf(db), 'database');
 }
 
 /** One connection that listens on every channel, and comes back after the database restarts. */
@@ -55,13 +75,31 @@ async function openListener(config: pg.ClientConfig): Promise<Pick<Engine, 'list
   };
 }
 
-export async function openPostgres(connectionString: string): Promise<Engine> {
-  const config = { connectionString, connectionTimeoutMillis: 5000, keepAlive: true };
-  await migrateAlone(config);
-  const listener = await openListener(config);
-  const pool = new pg.Pool(config).on('error', ignore).on('connect', (client) => client.on('error', ignore));
+function pooled(pool: pg.Pool): NodePgDatabase {
+  const db = drizzle(pool);
+  // Drizzle's own never returns a connection whose `begin` fails, so each database restart would shrink the pool.
+  db.transaction = async (work, config) => {
+    const client = await pool.connect().catch((error: Error) => {
+      throw new DrizzleQueryError('begin', [], error);
+    });
+    return drizzle(client)
+      .transaction(work, config)
+      .finally(() => client.release());
+  };
+  return db;
+}
+
+export async function openPostgres(url: string): Promise<Engine> {
+  await withConnection(url, migrateAlone);
+  const listener = await openListener(configOf(url));
+  const pool = new pg.Pool({
+    ...configOf(url),
+    idle_in_transaction_session_timeout: ABANDONED_TRANSACTION_MS,
+  })
+    .on('error', ignore)
+    .on('connect', (client) => client.on('error', ignore));
   return {
-    db: drizzle(pool),
+    db: pooled(pool),
     shared: true,
     listen: listener.listen,
     close: async () => void (await Promise.all([listener.close(), pool.end()])),

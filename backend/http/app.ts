@@ -9,10 +9,14 @@ import {
 } from 'fastify-type-provider-zod';
 import type { Parts } from '../context';
 import type { Api } from './api';
+import { compressReply } from './compression';
+import { securityHeaders } from './headers';
 import { loggerOptions } from './logging';
 import { handleError } from './refusals';
 
 const MAX_BODY_BYTES = 64 * 1024;
+/** For a request to arrive whole: enough for a photo on a hall's mobile signal. */
+const REQUEST_TIMEOUT_MS = 120_000;
 
 /** Fastify with what every route shares: validation, refusals, headers and the OpenAPI description. */
 export async function createApi({ settings, clock }: Parts): Promise<Api> {
@@ -20,6 +24,9 @@ export async function createApi({ settings, clock }: Parts): Promise<Api> {
     logger: loggerOptions(settings.logLevel ?? 'warn'),
     trustProxy: settings.trustedProxies ?? false,
     bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    // What has reached a closing server is answered, since a proxy does not repeat a write.
+    return503OnClosing: false,
     frameworkErrors: handleError,
   }).withTypeProvider<ZodTypeProvider>();
   api.setValidatorCompiler(validatorCompiler);
@@ -33,10 +40,12 @@ export async function createApi({ settings, clock }: Parts): Promise<Api> {
     body === '' ? done(null, undefined) : parseJson(request, body, done),
   );
 
+  const headers = { ...securityHeaders(settings.publicUrl), 'cache-control': 'no-store' };
   api.addHook('onRequest', (_request, reply, done) => {
-    reply.headers({ [SERVER_TIME_HEADER]: new Date(clock.now()).toISOString(), 'cache-control': 'no-store' });
+    reply.headers(headers).header(SERVER_TIME_HEADER, new Date(clock.now()).toISOString());
     done();
   });
+  api.addHook('onSend', compressReply);
 
   await api.register(swagger, {
     openapi: {

@@ -1,5 +1,10 @@
-import { DrizzleQueryError } from 'drizzle-orm';
 import type { FastifyServerOptions } from 'fastify';
+import { plainError } from '../database/errors';
+
+/** An error from the database may quote the value that it refused. */
+function masked(text: string): string {
+  return text.replace(/\d{6,}/g, '…');
+}
 
 /** Logs hold no addresses, query strings or SQL parameters, which is where phones, codes and names would be. */
 export function loggerOptions(level: string): FastifyServerOptions['logger'] {
@@ -8,9 +13,8 @@ export function loggerOptions(level: string): FastifyServerOptions['logger'] {
     serializers: {
       req: (request) => ({ method: request.method, url: request.routeOptions.url }),
       err(error) {
-        const shown =
-          error instanceof DrizzleQueryError ? (error.cause ?? new Error('A query failed.')) : error;
-        return { type: shown.name, message: shown.message, stack: shown.stack ?? '' };
+        const { name, message, stack = '' } = plainError(error);
+        return { type: name, message: masked(message), stack: masked(stack) };
       },
     },
   };

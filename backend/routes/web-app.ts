@@ -25,6 +25,9 @@ export async function webAppRoutes(api: Api, { settings: { webAppDir } }: Contex
     preCompressed: true,
     dotfiles: 'ignore',
     serve: false,
+    // Both come from a file's size and date, which two versions of the page can share.
+    etag: false,
+    lastModified: false,
   });
   api.get<{ Params: { '*': string } }>('/*', { schema: { hide: true } }, ({ url, params }, reply) => {
     if (url.startsWith('/api/')) return notFound(reply);
