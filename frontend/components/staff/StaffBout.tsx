@@ -1,0 +1,89 @@
+import type { Bout } from '@boxing/core/schemas/public';
+import { clockOf } from '@boxing/core/time';
+import { isOver } from '@boxing/core/tournament/bouts';
+import { fullName, outcomeText, stageName, weightClassName } from '@boxing/core/wording/boxing';
+import { weekdayName } from '@boxing/core/wording/dates';
+import { capitalized, dotted } from '@boxing/core/wording/phrases';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useBoutChange } from '../../hooks/useBoutChange';
+import { Button, Card, Pill, Text } from '../kit';
+import { useLook } from '../theme';
+
+const TONES = {
+  scheduled: 'neutral',
+  preparing: 'amber',
+  called: 'solid',
+  finished: 'green',
+  cancelled: 'neutral',
+} as const;
+
+export function StaffBout({ bout, onScore }: { bout: Bout; onScore: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const { tw } = useLook();
+  const { run, pending } = useBoutChange(bout);
+  const { number, status, day, plannedAt } = bout;
+  const title = capitalized(number === null ? stageName(t, bout.stage) : t('boxing.boutNumber', { number }));
+  // All three keep their places as the status moves on, so that a second tap cannot land on another action.
+  const actions = isOver(bout)
+    ? [{ title: t('coach.staff.correct'), onPress: onScore }]
+    : [
+        {
+          title: t('coach.staff.prepare'),
+          onPress: () => void run({ status: 'preparing' }),
+          disabled: status === 'preparing',
+          due: status === 'scheduled',
+        },
+        {
+          title: t('coach.staff.call'),
+          onPress: () => void run({ status: 'called' }),
+          disabled: status === 'called',
+          due: status === 'preparing',
+        },
+        { title: t('coach.staff.result'), onPress: onScore, due: status === 'called' },
+      ];
+
+  return (
+    <Card variant="row" style={tw`gap-2`}>
+      <View style={tw`flex-row flex-wrap items-center justify-between gap-2`}>
+        <Text variant="h3" tabular>
+          {title}
+        </Text>
+        <Pill text={t(`boxing.boutStatus.${status}`)} tone={TONES[status]} />
+      </View>
+      <Text variant="small" color="quiet">
+        {dotted(
+          [day && weekdayName(t, day), plannedAt && clockOf(plannedAt)].filter(Boolean).join(' '),
+          stageName(t, bout.stage),
+          weightClassName(t, bout.category.weightClass),
+        )}
+      </Text>
+      {(['red', 'blue'] as const).map((corner) => (
+        <View key={corner}>
+          <Text variant="title">{fullName(bout[corner])}</Text>
+          <Text variant="small" color={corner}>
+            {dotted(
+              t(`boxing.corner.${corner}`),
+              bout.winnerId === bout[corner].id && outcomeText(t, bout, bout.winnerId),
+            )}
+          </Text>
+        </View>
+      ))}
+      <View style={tw`mt-1 flex-row flex-wrap gap-2`}>
+        {actions.map(({ due, disabled, ...action }) => (
+          <Button
+            key={action.title}
+            {...action}
+            small
+            writes
+            variant={due ? (status === 'scheduled' ? 'tinted' : 'primary') : 'secondary'}
+            label={`${action.title}: ${title}`}
+            disabled={disabled || pending}
+            style={tw`grow px-2.5`}
+          />
+        ))}
+      </View>
+    </Card>
+  );
+}
