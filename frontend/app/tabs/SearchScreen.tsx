@@ -1,10 +1,12 @@
 import type { BoxerRow } from '@boxing/core/schemas/public';
 import { isSearchable } from '@boxing/core/search/words';
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { QUERY_LENGTH } from '@boxing/core/vocabulary';
+import { CommonActions } from '@react-navigation/native';
+import { useDeferredValue, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { FollowButton } from '../../components/following/FollowButton';
-import { TabScreen } from '../../components/kit';
+import { TabScreen, type FieldHandle } from '../../components/kit';
 import { BeforeTyping } from '../../components/search/BeforeTyping';
 import { SearchResults } from '../../components/search/SearchResults';
 import { SurnameField } from '../../components/search/SurnameField';
@@ -17,9 +19,21 @@ const followButton = (boxer: BoxerRow): ReactNode => <FollowButton compact boxer
 export function SearchScreen(): ReactNode {
   const { t } = useTranslation();
   const stack = useStack();
-  const preset = useParams<'Search'>().tournamentId;
+  const { tournamentId: preset, q: asked }: { tournamentId?: string; q?: string } = useParams<'Search'>();
   const [tournamentId, setTournamentId] = useState(preset);
   const [text, setText] = useState('');
+  const field = useRef<FieldHandle>(null);
+  // Another screen or a link may ask for a query, or with an empty one for a fresh field. Each request counts once.
+  const [taken, setTaken] = useState<string>();
+  if (asked !== taken) {
+    setTaken(asked);
+    if (asked !== undefined) setText(asked.slice(0, QUERY_LENGTH.max));
+  }
+  useEffect(() => {
+    if (asked === undefined) return;
+    stack.dispatch(CommonActions.setParams({ q: undefined }));
+    if (asked === '') field.current?.focus();
+  }, [asked, stack]);
   // The field shows each letter at once, and the rows follow as fast as the phone can.
   const query = useDeferredValue(text.trim());
 
@@ -39,6 +53,7 @@ export function SearchScreen(): ReactNode {
       scroll={false}
       top={
         <SurnameField
+          field={field}
           value={text}
           onChange={setText}
           onSubmit={() => rememberSearch(text.trim())}

@@ -1,5 +1,5 @@
 import { QUERY_LENGTH } from '@boxing/core/vocabulary';
-import { useRef, useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsSearching } from '../../hooks/search';
 import { SearchField, type FieldHandle } from '../kit';
@@ -11,6 +11,7 @@ interface Selection {
 }
 
 interface SurnameFieldProps {
+  field: RefObject<FieldHandle | null>;
   value: string;
   onChange: (text: string) => void;
   onSubmit?: () => void;
@@ -20,9 +21,8 @@ interface SurnameFieldProps {
 }
 
 /** The search field, over a row of Kazakh letters that are typed in at the cursor. */
-export function SurnameField({ value, onChange, onSubmit, ...rest }: SurnameFieldProps): ReactNode {
+export function SurnameField({ field, value, onChange, onSubmit, ...rest }: SurnameFieldProps): ReactNode {
   const { t } = useTranslation();
-  const field = useRef<FieldHandle>(null);
   const selected = useRef<Selection>(null);
   // The cursor is ours only from an inserted letter until the user next types or moves it.
   const [cursor, setCursor] = useState<Selection>();
