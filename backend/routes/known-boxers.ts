@@ -1,0 +1,61 @@
+import { found } from '@boxing/core/refusal';
+import { idParams } from '@boxing/core/schemas/fields';
+import { knownBoxersSchema, participantNumbersSchema } from '@boxing/core/schemas/sheets';
+import { eq } from 'drizzle-orm';
+import type { Context } from '../context';
+import { boxers } from '../database/schema/catalog';
+import { organizerScope } from '../http/access';
+import { DONE, doneSchema, type Api } from '../http/api';
+import { compareNames } from '../resources/entries';
+import { listNumbers, replaceNumbers } from '../services/participant-numbers';
+
+const MAX_NUMBERS_BYTES = 1024 * 1024;
+
+export function knownBoxerRoutes(root: Api, context: Context): void {
+  organizerScope(root, context, (api) => {
+    api.get(
+      '/api/organizer/clubs/:id/boxers',
+      {
+        schema: {
+          summary: "A club's boxers, private and hidden ones included",
+          params: idParams,
+          response: { 200: knownBoxersSchema },
+        },
+      },
+      async ({ params }) => {
+        found(context.catalog.clubs.get(params.id), 'club');
+        const rows = await context.db.select().from(boxers).where(eq(boxers.clubId, params.id));
+        return { boxers: rows.sort(compareNames) };
+      },
+    );
+
+    api.get(
+      '/api/organizer/tournaments/:id/numbers',
+      {
+        schema: {
+          summary: "The participant numbers of the secretary's sheets",
+          params: idParams,
+          response: { 200: participantNumbersSchema },
+        },
+      },
+      ({ params }) => listNumbers(context, params.id),
+    );
+
+    api.put(
+      '/api/organizer/tournaments/:id/numbers',
+      {
+        bodyLimit: MAX_NUMBERS_BYTES,
+        schema: {
+          summary: 'Replace the participant numbers',
+          params: idParams,
+          body: participantNumbersSchema,
+          response: { 200: doneSchema },
+        },
+      },
+      async ({ params, body }) => {
+        await replaceNumbers(context, params.id, body);
+        return DONE;
+      },
+    );
+  });
+}
