@@ -183,6 +183,13 @@ CREATE TABLE "ring_staff" (
 	CONSTRAINT "ring_staff_phone_tournament_id_pk" PRIMARY KEY("phone","tournament_id")
 );
 --> statement-breakpoint
+CREATE TABLE "participant_numbers" (
+	"tournament_id" text NOT NULL,
+	"number" integer NOT NULL,
+	"boxer_id" text NOT NULL,
+	CONSTRAINT "participant_numbers_tournament_id_number_pk" PRIMARY KEY("tournament_id","number")
+);
+--> statement-breakpoint
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deliveries" ADD CONSTRAINT "deliveries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -200,6 +207,8 @@ ALTER TABLE "follows" ADD CONSTRAINT "follows_boxer_id_boxers_id_fk" FOREIGN KEY
 ALTER TABLE "photos" ADD CONSTRAINT "photos_boxer_id_boxers_id_fk" FOREIGN KEY ("boxer_id") REFERENCES "public"."boxers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "coach_approvals" ADD CONSTRAINT "coach_approvals_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ring_staff" ADD CONSTRAINT "ring_staff_tournament_id_tournaments_id_fk" FOREIGN KEY ("tournament_id") REFERENCES "public"."tournaments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "participant_numbers" ADD CONSTRAINT "participant_numbers_tournament_id_tournaments_id_fk" FOREIGN KEY ("tournament_id") REFERENCES "public"."tournaments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "participant_numbers" ADD CONSTRAINT "participant_numbers_boxer_id_boxers_id_fk" FOREIGN KEY ("boxer_id") REFERENCES "public"."boxers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sign_ins_user_id_index" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "alerts_batch_index" ON "alerts" USING btree ("batch");--> statement-breakpoint
 CREATE INDEX "bouts_tournament_id_index" ON "bouts" USING btree ("tournament_id");--> statement-breakpoint
@@ -213,4 +222,5 @@ CREATE INDEX "clubs_revision_index" ON "clubs" USING btree ("revision");--> stat
 CREATE INDEX "entries_boxer_id_index" ON "entries" USING btree ("boxer_id");--> statement-breakpoint
 CREATE INDEX "entries_coach_id_index" ON "entries" USING btree ("coach_id");--> statement-breakpoint
 CREATE INDEX "follows_boxer_id_index" ON "follows" USING btree ("boxer_id");--> statement-breakpoint
-CREATE INDEX "photos_boxer_id_index" ON "photos" USING btree ("boxer_id");
+CREATE INDEX "photos_boxer_id_index" ON "photos" USING btree ("boxer_id");--> statement-breakpoint
+CREATE INDEX "participant_numbers_boxer_id_index" ON "participant_numbers" USING btree ("boxer_id");
