@@ -19,6 +19,14 @@ const TONES = {
   cancelled: 'neutral',
 } as const;
 
+interface Action {
+  title: string;
+  onPress: () => void;
+  disabled?: boolean;
+  /** The usual next step. */
+  due?: boolean;
+}
+
 export function StaffBout({ bout, onScore }: { bout: Bout; onScore: () => void }): ReactNode {
   const { t } = useTranslation();
   const { tw } = useLook();
@@ -26,7 +34,7 @@ export function StaffBout({ bout, onScore }: { bout: Bout; onScore: () => void }
   const { number, status, day, plannedAt } = bout;
   const title = capitalized(number === null ? stageName(t, bout.stage) : t('boxing.boutNumber', { number }));
   // All three keep their places as the status moves on, so that a second tap cannot land on another action.
-  const actions = isOver(bout)
+  const actions: Action[] = isOver(bout)
     ? [{ title: t('coach.staff.correct'), onPress: onScore }]
     : [
         {
