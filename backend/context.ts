@@ -20,6 +20,8 @@ export interface Settings {
   /** The addresses of the proxies whose `X-Forwarded-For` is believed, separated by commas. */
   trustedProxies?: string;
   logLevel?: string;
+  /** The demo describes itself to the app at `/api/demo`. */
+  demo?: boolean;
 }
 
 /** What the demo, the stand-in and production plug into the one server. */

@@ -9,6 +9,8 @@ import { clubRoutes } from './routes/club';
 import { eventRoutes } from './routes/events';
 import { healthRoutes } from './routes/health';
 import { inboxRoutes } from './routes/inbox';
+import { knownBoxerRoutes } from './routes/known-boxers';
+import { noDemoRoute } from './routes/no-demo';
 import { organizerRoutes } from './routes/organizer';
 import { publicRoutes } from './routes/public';
 import { searchRoutes } from './routes/search';
@@ -31,6 +33,7 @@ const ROUTES = [
   inboxRoutes,
   clubRoutes,
   organizerRoutes,
+  knownBoxerRoutes,
   webCardRoutes,
 ];
 
@@ -52,6 +55,7 @@ export async function buildServer(parts: Parts): Promise<Server> {
     if (parts.engine.shared) scope.addHook('onRequest', () => context.syncCatalog());
     for (const routes of ROUTES) routes(scope, context);
     healthRoutes(scope, context, alerts);
+    if (!parts.settings.demo) noDemoRoute(scope);
   });
   await webAppRoutes(api, context);
   return { api, context, alerts };

@@ -13,6 +13,7 @@ import {
 import { putEntries } from '../tournament/edits';
 import {
   allBouts,
+  sameValue,
   type BoxerRecord,
   type CategoryRecord,
   type ClubRecord,
@@ -107,10 +108,16 @@ function mergeDocument(
   };
 }
 
-function tally<T>(changes: Change<T>[], keyOf: (item: T) => string): DocumentReport['clubs'] {
-  const keys = (added: boolean): string[] =>
-    changes.filter(({ before }) => !before === added).map(({ after }) => keyOf(after));
-  return { added: keys(true), changed: keys(false) };
+function tally<T extends object>(changes: Change<T>[], keyOf: (item: T) => string): DocumentReport['clubs'] {
+  const changed = changes.flatMap(({ before, after }): [string, string[]][] => {
+    const fields = Object.keys(after) as (keyof T & string)[];
+    return before ? [[keyOf(after), fields.filter((field) => !sameValue(before[field], after[field]))]] : [];
+  });
+  return {
+    added: changes.filter(({ before }) => !before).map(({ after }) => keyOf(after)),
+    changed: changed.map(([key]) => key),
+    fields: Object.fromEntries(changed),
+  };
 }
 
 function reportOf(changes: DocumentChanges, before: TournamentState | undefined): DocumentReport {

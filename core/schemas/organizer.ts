@@ -124,7 +124,12 @@ export const storedDocumentSchema = headerFields.extend({
   bouts: z.array(organizerBoutSchema),
 });
 
-const tally = z.object({ added: z.array(z.string()), changed: z.array(z.string()) });
+const tally = z.object({
+  added: z.array(z.string()),
+  changed: z.array(z.string()),
+  /** For each changed id, the fields that differ. */
+  fields: z.record(z.string(), z.array(z.string())),
+});
 
 /** The ids (for entries, the boxers' ids) that a `PUT` added or changed, or would in a dry run. */
 export const documentReportSchema = z.object({
