@@ -9,6 +9,7 @@ import { FollowedMarks } from '../../components/tournament/FollowedMarks';
 import { TournamentFacts } from '../../components/tournament/TournamentFacts';
 import { WhoIsNext } from '../../components/tournament/WhoIsNext';
 import { queries } from '../../hooks/queries';
+import { useKeepForSearch } from '../../hooks/search';
 import { useLiveTournaments } from '../../hooks/useLive';
 import { useParams, useStack } from '../routes';
 
@@ -21,6 +22,7 @@ export function TournamentScreen(): ReactNode {
   const tab = TABS.find((known) => known === linkedTab) ?? 'brackets';
   const query = useQuery(queries.tournament(id));
   useLiveTournaments([query.data?.id]);
+  useKeepForSearch(id);
 
   const top = query.data && (
     <>

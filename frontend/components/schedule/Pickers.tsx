@@ -1,5 +1,5 @@
 import type { Tournament } from '@boxing/core/schemas/public';
-import { fullDate, weekdayName } from '@boxing/core/wording/dates';
+import { weekdayName } from '@boxing/core/wording/dates';
 import { capitalized } from '@boxing/core/wording/phrases';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,16 +19,22 @@ export function DayPicker(props: PickerProps<string> & { days: string[]; today: 
   const { t } = useTranslation();
   return (
     <Strip label={t('tournament.days')}>
-      {days.map((day) => (
-        <DayTile
-          key={day}
-          top={day === today ? capitalized(t('boxing.today')) : weekdayName(t, day)}
-          day={Number(day.slice(8))}
-          label={fullDate(t, day)}
-          selected={day === value}
-          onPress={() => onChange(day)}
-        />
-      ))}
+      {days.map((day) => {
+        const [top, date] = [
+          day === today ? capitalized(t('boxing.today')) : weekdayName(t, day),
+          Number(day.slice(8)),
+        ];
+        return (
+          <DayTile
+            key={day}
+            top={top}
+            day={date}
+            label={`${top} ${date}`}
+            selected={day === value}
+            onPress={() => onChange(day)}
+          />
+        );
+      })}
     </Strip>
   );
 }

@@ -2,10 +2,13 @@ import type { Bout } from '@boxing/core/schemas/public';
 import { clockOf } from '@boxing/core/time';
 import { stageName, weightClassName } from '@boxing/core/wording/boxing';
 import { capitalized, dotted } from '@boxing/core/wording/phrases';
+import { ownTimeText } from '@boxing/core/wording/standing';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStack } from '../../app/routes';
+import { serverTime } from '../../services/serverClock';
+import { phoneOffsetAt } from '../following/QueueLines';
 import { Button, Text } from '../kit';
 import { useLook } from '../theme';
 import { PairCard } from '../tournament/PairCard';
@@ -18,6 +21,7 @@ export function ScheduleRow({ bout }: { bout: Bout }): ReactNode {
     number === null ? t('tournament.unnumbered') : t('boxing.boutNumber', { number }),
   );
   const details = dotted(
+    plannedAt && ownTimeText(t, plannedAt, phoneOffsetAt(plannedAt), serverTime()),
     ring === null ? t('following.noRing') : t('boxing.ring', { ring }),
     weightClassName(t, category.weightClass),
     stageName(t, stage),
