@@ -35,10 +35,11 @@ li + li { margin-top: 12px; padding-top: 12px; border-top: 1px solid var(--line)
   display: grid; place-items: center; width: 96px; height: 96px; margin-bottom: 8px; border-radius: 30px;
   background: var(--tint); color: var(--green); font-size: 34px; font-weight: 700; object-fit: cover;
 }
-dl { display: flex; flex-wrap: wrap; gap: 8px; width: 100%; margin-top: 12px; padding-top: 16px; border-top: 1px solid var(--line) }
-dl div { display: flex; flex: 1 0 auto; flex-direction: column-reverse; justify-content: flex-end }
+dl { display: grid; grid-template-columns: repeat(2, 1fr); gap: 12px 4px; width: 100%; margin-top: 12px; padding-top: 16px; border-top: 1px solid var(--line) }
+dl div { display: flex; flex-direction: column-reverse; justify-content: flex-end }
 dt { color: var(--quiet); font-size: .75rem }
-dd { font-weight: 700 }
+dd { font-size: .9375rem; font-weight: 700 }
+@media (min-width: 24em) { dl { grid-template-columns: repeat(4, auto) } }
 .quiet { color: var(--quiet); font-size: .875rem }
 .note { text-align: center }
 .time { font-size: 1.375rem; line-height: 1.27; font-weight: 700 }

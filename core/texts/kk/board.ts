@@ -2,7 +2,7 @@ import type { KazakhTexts } from '../shape';
 
 export const board: KazakhTexts['board'] = {
   title: 'Табло',
-  open: 'Табло: {{ring}}-ринг',
+  ofRing: 'Табло: {{ring}}-ринг',
   inRing: 'Рингте',
   preparing: 'Дайындалуда',
   next: 'Келесі жұп',

@@ -8,7 +8,7 @@ export const tournament: KazakhTexts['tournament'] = {
   followed: 'жазылымда',
   winner: 'жеңді',
   unnumbered: 'нөмірсіз жұп',
-  filters: { ageGroup: 'Жасы', sex: 'Жынысы', level: 'Деңгейі', weightClass: 'Салмақ дәрежесі' },
+  filters: { ageGroup: 'Жасы', sex: 'Жынысы', level: 'Деңгейі', weightClass: 'Салмағы' },
   noCategories: 'Санаттар әзірге жоқ',
   notDrawn: 'Жеребе әлі тартылған жоқ',
   drawHint: 'Ұйымдастырушы жариялаған бойда тор осында шығады.',

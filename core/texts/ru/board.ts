@@ -1,6 +1,6 @@
 export const board = {
   title: 'Табло',
-  open: 'Табло: ринг {{ring}}',
+  ofRing: 'Табло: ринг {{ring}}',
   inRing: 'На ринге',
   preparing: 'Готовятся',
   next: 'Следующая пара',

@@ -1,19 +1,19 @@
-import { hallDay, MINUTE } from '@boxing/core/time';
 import { boardOf } from '@boxing/core/tournament/board';
-import { DEFAULT_UTC_OFFSET } from '@boxing/core/vocabulary';
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Board } from '../../components/board/Board';
 import { KeepAwake } from '../../components/board/KeepAwake';
 import { Loaded } from '../../components/frame/Loaded';
 import { Banner, EmptyNote, IconButton, PageScreen } from '../../components/kit';
+import { StaffPanel } from '../../components/staff/StaffPanel';
 import { queries } from '../../hooks/queries';
 import { useBoardVoice } from '../../hooks/useBoardVoice';
+import { useHallDay } from '../../hooks/useHallDay';
 import { useLiveTournaments } from '../../hooks/useLive';
+import { useMe } from '../../hooks/useMe';
 import { useNewCalls } from '../../hooks/useNewCalls';
-import { useServerNow } from '../../hooks/useServerNow';
 import { useParams } from '../routes';
 
 function RingBoard({ tournamentId, ring }: { tournamentId: string; ring: number }): ReactNode {
@@ -21,23 +21,41 @@ function RingBoard({ tournamentId, ring }: { tournamentId: string; ring: number 
   const { data: tournament } = useQuery(queries.tournament(tournamentId));
   // Every day's bouts: a ring may run past midnight, or box a pair ahead of its day.
   const query = useQuery({ ...queries.schedule(tournamentId, { ring }), refetchOnMount: 'always' });
-  const today = hallDay(useServerNow(MINUTE), tournament?.utcOffset ?? DEFAULT_UTC_OFFSET);
+  const today = useHallDay(tournament?.utcOffset);
   const voice = useBoardVoice();
+  const isStaff = useMe()?.staffTournamentIds.includes(tournamentId);
+  const [watching, setWatching] = useState(false);
   useLiveTournaments([tournament?.id]);
   useNewCalls(query.data?.bouts, query.dataUpdatedAt, voice.announce);
 
-  const mute = (
-    <IconButton
-      icon={voice.muted ? 'volume-off' : 'volume-up'}
-      label={t(voice.muted ? 'board.unmute' : 'board.mute')}
-      active={!voice.muted}
-      onPress={voice.toggle}
-    />
+  if (!Number.isInteger(ring) || ring < 1 || ring > (tournament?.rings ?? ring))
+    return (
+      <PageScreen title={t('board.title')}>
+        <EmptyNote icon="search-off" tone="neutral" title={t('board.noSuchRing')} />
+      </PageScreen>
+    );
+
+  const buttons = (
+    <>
+      {isStaff && (
+        <IconButton
+          icon={watching ? 'gavel' : 'tv'}
+          label={t(watching ? 'coach.staff.title' : 'board.title')}
+          onPress={() => setWatching(!watching)}
+        />
+      )}
+      <IconButton
+        icon={voice.muted ? 'volume-off' : 'volume-up'}
+        label={t(voice.muted ? 'board.unmute' : 'board.mute')}
+        active={!voice.muted}
+        onPress={voice.toggle}
+      />
+    </>
   );
   return (
-    <PageScreen wide title={t('board.title')} subtitle={tournament?.name} right={mute}>
-      {tournament && !(ring >= 1 && ring <= tournament.rings) ? (
-        <EmptyNote icon="search-off" tone="neutral" title={t('board.noSuchRing')} />
+    <PageScreen wide title={t('board.ofRing', { ring })} subtitle={tournament?.name} right={buttons}>
+      {isStaff && !watching ? (
+        <StaffPanel tournamentId={tournamentId} ring={ring} />
       ) : (
         <Loaded query={query}>{({ bouts }) => <Board ring={ring} {...boardOf(bouts, today)} />}</Loaded>
       )}

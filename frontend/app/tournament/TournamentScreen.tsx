@@ -56,7 +56,7 @@ export function TournamentScreen(): ReactNode {
             if (tab === 'next') return <WhoIsNext tournamentId={id} />;
             return (
               <Brackets
-                tournamentId={id}
+                tournament={tournament}
                 categoryId={categoryId}
                 onChoose={(chosen) => stack.setParams({ categoryId: chosen })}
               />

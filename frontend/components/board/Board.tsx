@@ -34,7 +34,12 @@ function Panel({ title, color, bout, empty, share, children }: PanelProps): Reac
       stageName(t, bout.stage),
     );
   return (
-    <Card variant="detail" style={{ padding: px(12), gap: px(8), flex: wide ? share : undefined }}>
+    <Card
+      role="group"
+      aria-label={title}
+      variant="detail"
+      style={{ padding: px(12), gap: px(8), ...(wide && (share ? { flex: share } : { flexGrow: 1 })) }}
+    >
       <View style={tw`flex-row flex-wrap items-baseline justify-between gap-x-4 px-1`}>
         <Text role="heading" aria-level={2} weight="bold" color={color} style={type(16)}>
           {title}
@@ -70,15 +75,17 @@ function corners(bout: Bout, size: number): ReactNode {
 export function Board({ ring, called, next, previous }: RingBoard & { ring: number }): ReactNode {
   const { t } = useTranslation();
   const { tw } = useLook();
-  const { wide, px, type } = useBoardScale();
+  const { wide, room, px, type } = useBoardScale();
   const preparing = next?.status === 'preparing';
   return (
-    <View style={{ gap: px(10) }}>
-      <Text variant="h1" center style={type(28)}>
-        {capitalized(t('boxing.ring', { ring }))}
-      </Text>
+    <View style={{ gap: px(10), minHeight: wide ? room : undefined }}>
+      {wide && (
+        <Text variant="h1" center style={type(28)}>
+          {capitalized(t('boxing.ring', { ring }))}
+        </Text>
+      )}
       <Panel title={t('board.inRing')} color="green" bout={called} empty={t('board.ringFree')}>
-        {(bout) => corners(bout, 28)}
+        {(bout) => corners(bout, wide ? 32 : 26)}
       </Panel>
       <View style={[tw.style(wide && 'flex-row'), { gap: px(10) }]}>
         <Panel

@@ -21,6 +21,9 @@ export function CornerBlock({ boxer, corner, size, note }: CornerBlockProps): Re
   const { tw } = useLook();
   const { wide, px, type } = useBoardScale();
   const stack = useStack();
+  const name = fullName(boxer);
+  // A long name would break mid-word on a phone, and push the other cards off a television.
+  const long = name.length > 24 || boxer.surname.length > 13;
   return (
     <Touch
       onPress={() => stack.push('Boxer', { id: boxer.id })}
@@ -29,8 +32,8 @@ export function CornerBlock({ boxer, corner, size, note }: CornerBlockProps): Re
         { paddingHorizontal: px(12), paddingVertical: px(size / 3) },
       ]}
     >
-      <Text weight="bold" style={type(size)}>
-        {fullName(boxer)}
+      <Text weight="bold" style={type(long ? Math.max(14, size * 0.75) : size)}>
+        {name}
       </Text>
       <Text color="quiet" style={type(12)}>
         <Text color={corner} weight="semibold">

@@ -1,11 +1,13 @@
 import { useWindowDimensions, type TextStyle } from 'react-native';
 
 /** What the board needs at its smallest when its cards stand side by side, and what the header takes. */
-const SMALLEST = { width: 700, height: 350 };
+const SMALLEST = { width: 700, height: 365 };
 const HEADER = 100;
 
 interface BoardScale {
   wide: boolean;
+  /** The height under the header. */
+  room: number;
   /** A phone's size, grown to fill a television. */
   px: (size: number) => number;
   type: (size: number) => TextStyle;
@@ -17,6 +19,7 @@ export function useBoardScale(): BoardScale {
   const px = (size: number): number => Math.round(size * scale);
   return {
     wide: width >= SMALLEST.width,
+    room: height - HEADER,
     px,
     type: (size) => ({ fontSize: px(size), lineHeight: px(size * 1.25) }),
   };

@@ -1,14 +1,16 @@
+import type { Tournament } from '@boxing/core/schemas/public';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { queries } from '../../hooks/queries';
+import { useHallDay } from '../../hooks/useHallDay';
 import { Loaded } from '../frame/Loaded';
 import { EmptyNote } from '../kit';
 import { CategoryFilters } from './CategoryFilters';
 import { Draw } from './Draw';
 import { Medallists } from './Medallists';
 
-function CategoryBracket({ categoryId }: { categoryId: string }): ReactNode {
+function CategoryBracket({ categoryId, today }: { categoryId: string; today: string }): ReactNode {
   const { t } = useTranslation();
   return (
     <Loaded query={useQuery(queries.bracket(categoryId))}>
@@ -17,7 +19,7 @@ function CategoryBracket({ categoryId }: { categoryId: string }): ReactNode {
           return (
             <>
               <Medallists medals={bracket.medals} />
-              <Draw bracket={bracket} />
+              <Draw bracket={bracket} today={today} />
             </>
           );
         return bracket.category.published && bracket.category.boxerCount === 1 ? (
@@ -35,15 +37,16 @@ function CategoryBracket({ categoryId }: { categoryId: string }): ReactNode {
 }
 
 interface BracketsProps {
-  tournamentId: string;
+  tournament: Tournament;
   categoryId: string | undefined;
   onChoose: (categoryId: string) => void;
 }
 
-export function Brackets({ tournamentId, categoryId, onChoose }: BracketsProps): ReactNode {
+export function Brackets({ tournament, categoryId, onChoose }: BracketsProps): ReactNode {
+  const today = useHallDay(tournament.utcOffset);
   const { t } = useTranslation();
   return (
-    <Loaded query={useQuery(queries.categories(tournamentId))}>
+    <Loaded query={useQuery(queries.categories(tournament.id))}>
       {({ categories }) => {
         const current =
           categories.find(({ id }) => id === categoryId) ??
@@ -60,7 +63,7 @@ export function Brackets({ tournamentId, categoryId, onChoose }: BracketsProps):
         return (
           <>
             <CategoryFilters categories={categories} current={current} onChoose={onChoose} />
-            <CategoryBracket key={current.id} categoryId={current.id} />
+            <CategoryBracket key={current.id} categoryId={current.id} today={today} />
           </>
         );
       }}

@@ -14,7 +14,7 @@ const COLUMNS = 3;
 const CARD_WIDTH = 232;
 
 /** Rounds side by side, from the chosen one on. It opens on the round being boxed, or on the last three. */
-export function Draw({ bracket }: { bracket: Bracket }): ReactNode {
+export function Draw({ bracket, today }: { bracket: Bracket; today: string }): ReactNode {
   const { t } = useTranslation();
   const { tw } = useLook();
   const width = CARD_WIDTH * Math.min(useWindowDimensions().fontScale, 1.5);
@@ -42,7 +42,7 @@ export function Draw({ bracket }: { bracket: Bracket }): ReactNode {
           ))}
         </View>
         {shown.at(-1)?.map((branch) => (
-          <Subtree key={branch.position} branch={branch} columns={shown.length} width={width} />
+          <Subtree key={branch.position} branch={branch} columns={shown.length} width={width} today={today} />
         ))}
       </Scroll>
     </>

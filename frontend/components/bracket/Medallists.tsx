@@ -13,7 +13,7 @@ export function Medallists({ medals }: { medals: Medal[] }): ReactNode {
   return (
     <>
       <Caption>{t('tournament.medallists')}</Caption>
-      <Card style={tw`gap-1 overflow-hidden px-0 py-2`}>
+      <Card style={tw`overflow-hidden px-0 py-2`}>
         {medals.map(({ place, boxer }) => (
           <BoxerLine
             key={place}

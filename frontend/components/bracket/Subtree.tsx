@@ -1,6 +1,6 @@
 import { clockOf } from '@boxing/core/time';
 import type { Branch } from '@boxing/core/tournament/tree';
-import { fullDate } from '@boxing/core/wording/dates';
+import { dayName } from '@boxing/core/wording/dates';
 import { capitalized, dotted } from '@boxing/core/wording/phrases';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,14 +28,14 @@ function Joint({ turn }: { turn?: '0%' | '100%' }): ReactNode {
   );
 }
 
-function Place({ branch: { bout, bye, hidden } }: { branch: Branch }): ReactNode {
+function Place({ branch: { bout, bye, hidden }, today }: Pick<SubtreeProps, 'branch' | 'today'>): ReactNode {
   const { t } = useTranslation();
   const { tw } = useLook();
   if (bout) {
     const { number, ring, day, plannedAt } = bout;
     const title = number === null ? t('tournament.unnumbered') : t('boxing.boutNumber', { number });
     const details = dotted(
-      day && fullDate(t, day),
+      day && dayName(t, day, today),
       plannedAt && clockOf(plannedAt),
       ring !== null && t('boxing.ring', { ring }),
     );
@@ -43,7 +43,7 @@ function Place({ branch: { bout, bye, hidden } }: { branch: Branch }): ReactNode
   }
   if (bye)
     return (
-      <Card style={tw`overflow-hidden px-0 py-1`}>
+      <Card style={tw`overflow-hidden p-0`}>
         <BoxerLine boxer={bye} note={t('tournament.bye')} />
       </Card>
     );
@@ -61,10 +61,11 @@ interface SubtreeProps {
   branch: Branch;
   columns: number;
   width: number;
+  today: string;
 }
 
 /** A place with the places that lead to it on its left. Flexbox centres it on them, whatever their heights. */
-export function Subtree({ branch, columns, width }: SubtreeProps): ReactNode {
+export function Subtree({ branch, columns, width, today }: SubtreeProps): ReactNode {
   const { tw } = useLook();
   const { feeders } = branch;
   return (
@@ -74,7 +75,7 @@ export function Subtree({ branch, columns, width }: SubtreeProps): ReactNode {
           <View style={tw`justify-center`}>
             {feeders.map((feeder, index) => (
               <View key={feeder.position} style={tw`flex-row`}>
-                <Subtree branch={feeder} columns={columns - 1} width={width} />
+                <Subtree branch={feeder} columns={columns - 1} width={width} today={today} />
                 <Joint turn={feeders.length === 1 ? undefined : index === 0 ? '100%' : '0%'} />
               </View>
             ))}
@@ -83,7 +84,7 @@ export function Subtree({ branch, columns, width }: SubtreeProps): ReactNode {
         </>
       )}
       <View style={[tw`justify-center py-1.25`, { width }]}>
-        <Place branch={branch} />
+        <Place branch={branch} today={today} />
       </View>
     </View>
   );

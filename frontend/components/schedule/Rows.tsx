@@ -54,7 +54,7 @@ export function RingHeading({ tournamentId, ring, boutCount }: RingHeadingProps)
         variant="tinted"
         icon="tv"
         title={t('board.title')}
-        label={t('board.open', { ring })}
+        label={t('board.ofRing', { ring })}
         onPress={() => stack.push('Board', { tournamentId, ring })}
       />
     </View>

@@ -1,11 +1,10 @@
 import type { Bout, TournamentDetail } from '@boxing/core/schemas/public';
-import { hallDay, MINUTE } from '@boxing/core/time';
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { queries } from '../../hooks/queries';
-import { useServerNow } from '../../hooks/useServerNow';
+import { useHallDay } from '../../hooks/useHallDay';
 import { Loaded } from '../frame/Loaded';
 import { EmptyNote } from '../kit';
 import { List } from '../kit/List';
@@ -20,7 +19,7 @@ export function Schedule({ tournament }: { tournament: TournamentDetail }): Reac
   const { t } = useTranslation();
   const { tw } = useLook();
   const { id, days, utcOffset } = tournament;
-  const today = hallDay(useServerNow(MINUTE), utcOffset);
+  const today = useHallDay(utcOffset);
   const [chosenDay, setDay] = useState<string>();
   const [ring, setRing] = useState<number | null>(null);
   const day = days.find((one) => one === chosenDay) ?? days.find((one) => one >= today) ?? days.at(-1);

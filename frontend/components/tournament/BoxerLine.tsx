@@ -36,7 +36,7 @@ export function BoxerLine({ boxer, corner, note, outcome, leading, trailing }: B
   return (
     <Touch
       onPress={() => stack.push('Boxer', { id: boxer.id })}
-      style={tw.style('flex-row items-center gap-2 px-3.5 py-1', followed && 'bg-greenFill')}
+      style={tw.style('flex-row items-center gap-2 px-3.5 py-1.5', followed && 'bg-greenFill')}
     >
       {leading}
       {corner && <View style={tw`my-0.5 w-1 self-stretch rounded-full bg-${corner}`} />}

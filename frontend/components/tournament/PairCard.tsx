@@ -19,20 +19,22 @@ interface PairCardProps {
   bout: Bout;
   title: string;
   details: string;
+  /** Drawn under the corners. */
+  children?: ReactNode;
 }
 
 /** A bout: its head opens the bout, and each corner its boxer. */
-export function PairCard({ bout, title, details }: PairCardProps): ReactNode {
+export function PairCard({ bout, title, details, children }: PairCardProps): ReactNode {
   const { t } = useTranslation();
   const { tw } = useLook();
   const stack = useStack();
   const outcomeOf = (id: string) =>
     bout.winnerId === null ? undefined : bout.winnerId === id ? 'won' : 'lost';
   return (
-    <Card style={tw.style('overflow-hidden p-0 pb-1', bout.status === 'called' && 'border-brand')}>
+    <Card style={tw.style('overflow-hidden p-0', bout.status === 'called' && 'border-brand')}>
       <Touch
         onPress={() => stack.push('Bout', { id: bout.id })}
-        style={tw`mb-1 justify-center border-b border-line px-3.5 py-2`}
+        style={tw`justify-center border-b border-line px-3.5 py-2`}
       >
         <View style={tw`flex-row flex-wrap items-center justify-between gap-x-2`}>
           <Text variant="label" weight="bold" tabular>
@@ -48,6 +50,7 @@ export function PairCard({ bout, title, details }: PairCardProps): ReactNode {
       </Touch>
       <BoxerLine boxer={bout.red} corner="red" outcome={outcomeOf(bout.redBoxerId)} />
       <BoxerLine boxer={bout.blue} corner="blue" outcome={outcomeOf(bout.blueBoxerId)} />
+      {children}
     </Card>
   );
 }

@@ -14,7 +14,7 @@ export function TournamentFacts({ tournament }: { tournament: Tournament }): Rea
   return (
     <View style={tw`-mt-2 flex-row flex-wrap items-center justify-center gap-x-2 gap-y-1`}>
       <Pill text={t(`boxing.tournamentStatus.${status}`)} tone={status === 'ongoing' ? 'green' : 'neutral'} />
-      <Text variant="small" color="quiet" center style={tw`shrink`}>
+      <Text variant="tiny" color="quiet" center style={tw`shrink`}>
         {dotted(city, dateRange(t, startDate, endDate))}
       </Text>
     </View>

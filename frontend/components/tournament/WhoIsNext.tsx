@@ -17,7 +17,7 @@ function AdvancerRow({ boxer, stage, bout }: Advancer): ReactNode {
   const { t } = useTranslation();
   const { tw } = useLook();
   return (
-    <Card style={tw`overflow-hidden px-0 py-1.5`}>
+    <Card style={tw`overflow-hidden p-0`}>
       <BoxerLine
         boxer={boxer}
         note={stageName(t, stage)}
