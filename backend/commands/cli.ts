@@ -3,6 +3,7 @@ import { Command } from 'commander';
 import { version } from '../../package.json';
 import { plainError } from '../database/errors';
 import { addDemoCommand } from './demo';
+import { addOperatorCommands } from './operator';
 import { addBackupCommand } from './backup';
 import { addRestoreCommand } from './restore';
 import { addServeCommand } from './serve';
@@ -16,6 +17,7 @@ addDemoCommand(program);
 addServeCommand(program);
 addBackupCommand(program);
 addRestoreCommand(program);
+addOperatorCommands(program);
 
 await program.parseAsync().catch((error: Error) => {
   console.error(plainError(error).message);
