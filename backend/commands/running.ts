@@ -30,7 +30,10 @@ export async function listenUntilStopped(
 ): Promise<string> {
   async function close(): Promise<void> {
     const impatience = setTimeout(() => api.server.closeAllConnections(), GRACE_MS);
+    // Node closes only the connections that are idle now, not those whose request ends later.
+    const sweep = setInterval(() => api.server.closeIdleConnections(), 50);
     await api.close();
+    clearInterval(sweep);
     clearTimeout(impatience);
     await afterClose?.();
   }

@@ -1,9 +1,11 @@
 import type { ServerResponse } from 'node:http';
 import type { LiveEvent } from '@boxing/core/events';
+import { Refusal } from '@boxing/core/refusal';
 import { HEARTBEAT_SECONDS } from '@boxing/core/vocabulary';
 import type { Clock } from '../clock';
 
-export const MAX_STREAMS = 20_000;
+/** For one process. A whole hall, or a mobile network, may share an address, but cannot take every place. */
+const LIMITS = { inAll: 20_000, perAddress: 10_000 };
 /** A reader this far behind is cut off; it refetches when it reconnects. */
 const MAX_UNSENT_BYTES = 1024 * 1024;
 
@@ -13,6 +15,10 @@ export function tournamentTopic(id: string): string {
 
 export function userTopic(id: string): string {
   return `user/${id}`;
+}
+
+function addressTopic(address: string): string {
+  return `address/${address}`;
 }
 
 function encode(events: LiveEvent[]): Buffer {
@@ -30,14 +36,24 @@ export class Streams {
     HEARTBEAT_SECONDS * 1000,
   ).unref();
 
-  constructor(private readonly clock: Clock) {}
+  constructor(
+    private readonly clock: Clock,
+    private readonly limits = LIMITS,
+  ) {}
 
   get size(): number {
     return this.all.size;
   }
 
-  open(response: ServerResponse, topics: string[]): void {
+  /** Past a limit it throws, and leaves the response untouched. */
+  open(response: ServerResponse, wanted: string[], address?: string): void {
     if (response.destroyed) return;
+    const fromAddress = address === undefined ? 0 : this.readers(addressTopic(address));
+    if (this.size >= this.limits.inAll || fromAddress >= this.limits.perAddress)
+      throw new Refusal('too_many_requests', 'Too many open streams: poll instead.', {
+        retryAfterSeconds: 30,
+      });
+    const topics = address === undefined ? wanted : [...wanted, addressTopic(address)];
     // The body then ends with the connection, and the shared bytes go out with no framing per reader.
     response.useChunkedEncodingByDefault = false;
     response.writeHead(200, {

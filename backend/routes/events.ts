@@ -1,4 +1,4 @@
-import { found, Refusal } from '@boxing/core/refusal';
+import { found } from '@boxing/core/refusal';
 import { id, idParams } from '@boxing/core/schemas/fields';
 import { MAX_STREAM_TOURNAMENTS } from '@boxing/core/vocabulary';
 import type { FastifyReply } from 'fastify';
@@ -6,7 +6,7 @@ import { z } from 'zod';
 import type { Context } from '../context';
 import { bearerOf, callerOf } from '../http/access';
 import type { Api } from '../http/api';
-import { MAX_STREAMS, tournamentTopic, userTopic } from '../listeners/streams';
+import { tournamentTopic, userTopic } from '../listeners/streams';
 
 const tournamentIds = z
   .string()
@@ -15,14 +15,11 @@ const tournamentIds = z
   .pipe(z.array(id).max(MAX_STREAM_TOURNAMENTS));
 
 export function eventRoutes(api: Api, context: Context): void {
-  const { streams, catalog } = context;
+  const { streams, catalog, settings } = context;
 
   function open(reply: FastifyReply, topics: string[]): void {
-    if (streams.size >= MAX_STREAMS)
-      throw new Refusal('too_many_requests', 'Too many open streams: poll instead.', {
-        retryAfterSeconds: 30,
-      });
-    streams.open(reply.hijack().raw, topics);
+    streams.open(reply.raw, topics, settings.addressLimits ? reply.request.ip : undefined);
+    reply.hijack();
   }
 
   api.get(

@@ -30,9 +30,9 @@ export async function webAppRoutes(api: Api, { settings: { webAppDir } }: Contex
     lastModified: false,
   });
   api.get<{ Params: { '*': string } }>('/*', { schema: { hide: true } }, ({ url, params }, reply) => {
-    if (url.startsWith('/api/')) return notFound(reply);
+    if (url.startsWith('/api/')) return void notFound(reply);
     const path = params['*'] || 'index.html';
-    return reply
+    void reply
       .header('vary', 'accept-encoding')
       .sendFile(path, HASHED_NAME.test(path) ? { maxAge: '1y', immutable: true } : {});
   });
