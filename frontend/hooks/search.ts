@@ -21,6 +21,7 @@ import { useLiveTournaments } from './useLive';
 interface Source {
   /** What these rows answer, which is an earlier query while a newer one is under way. */
   query: string;
+  tournamentId: string | undefined;
   /** Set when the rows come from this phone's cache: the tournaments that it holds. */
   savedTournaments?: Tournament[];
 }
@@ -48,18 +49,11 @@ export function useSearch(query: string, tournamentId?: string): UseInfiniteQuer
   return useInfiniteQuery({
     queryKey: keys.search(query, tournamentId, offline),
     queryFn: async ({ pageParam: offset, signal }): Promise<Source & SearchResult> => {
-      if (!offline) {
-        return {
-          query,
-          ...(await http.get<SearchResult>('/boxers', { query: { q: query, tournamentId, offset }, signal })),
-        };
-      }
-      const saved = savedBoxers();
-      return {
-        query,
-        savedTournaments: saved.tournaments,
-        ...saved.search(query, tournamentId, offset, serverTime()),
-      };
+      const saved = offline ? savedBoxers() : undefined;
+      const page =
+        saved?.search(query, tournamentId, offset, serverTime()) ??
+        (await http.get<SearchResult>('/boxers', { query: { q: query, tournamentId, offset }, signal }));
+      return { ...page, query, tournamentId, savedTournaments: saved?.tournaments };
     },
     initialPageParam: 0,
     getNextPageParam: ({ nextOffset }) => nextOffset,

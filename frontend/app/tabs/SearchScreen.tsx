@@ -40,8 +40,8 @@ export function SearchScreen(): ReactNode {
   const filter =
     tournamentId === undefined ? undefined : { tournamentId, onRemove: () => setTournamentId(undefined) };
   const chip = filter && <FilterChip {...filter} />;
-  function open({ id }: BoxerRow): void {
-    rememberSearch(query);
+  function open({ id }: BoxerRow, foundBy = ''): void {
+    rememberSearch(foundBy);
     Keyboard.dismiss();
     stack.push('Boxer', { id });
   }

@@ -6,7 +6,7 @@ import { useFollows } from '../../hooks/follows';
 import { setRecentSearches, useRecentSearches } from '../../store/recentSearches';
 import { showToast } from '../../store/toast';
 import { FollowButton } from '../following/FollowButton';
-import { Button, Caption, Chip, EmptyNote, IconLine } from '../kit';
+import { Button, Caption, Chip, EmptyNote, IconLine, Scroll } from '../kit';
 import { List } from '../kit/List';
 import { useLook } from '../theme';
 import { FoundBoxer } from './FoundBoxer';
@@ -38,7 +38,7 @@ function RecentSearches({
   return (
     <View>
       <View style={tw`flex-row items-center justify-between`}>
-        <View style={tw`-mt-1 shrink`}>
+        <View style={tw`-mt-3 shrink`}>
           <Caption>{t('search.recent')}</Caption>
         </View>
         <Button
@@ -81,6 +81,7 @@ export function BeforeTyping({ tooShort, header, onSearch, onOpen }: BeforeTypin
       )}
     </View>
   );
+  if (boxers.length === 0) return <Scroll>{top}</Scroll>;
   return (
     <List
       gap={10}
