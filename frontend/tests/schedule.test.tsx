@@ -1,0 +1,40 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { aBout, aBoxerRow, aMe, aNextBout, aStanding, aTournament, backend, renderApp } from './support';
+
+const mockDrawn = [];
+
+jest.mock('../components/tournament/PairCard', () => {
+  const { Profiler } = jest.requireActual('react');
+  const { PairCard } = jest.requireActual('../components/tournament/PairCard');
+  return {
+    PairCard: (props) => (
+      <Profiler id={props.bout.id} onRender={(id) => mockDrawn.push(id)}>
+        <PairCard {...props} />
+      </Profiler>
+    ),
+  };
+});
+
+test('of 400 bouts only those on screen are drawn, and one changed bout redraws one row', async () => {
+  const bouts = Array.from({ length: 400 }, (_, index) => aBout({ id: `x${index}`, number: index + 1 }));
+  backend.on('GET /api/tournaments/t1', { ...aTournament(), currentRound: 1, days: ['2027-03-12'] });
+  backend.on('GET /api/tournaments/t1/schedule', { bouts });
+  // Each reading moves the followed boxer's standing, as it does after a bout.
+  let boutsAhead = 100;
+  backend.on('GET /api/follows', () => ({
+    follows: [aBoxerRow({ standing: aStanding({ nextBout: aNextBout({ boutsAhead: boutsAhead-- }) }) })],
+  }));
+  const followsRead = (times: number) =>
+    waitFor(() => expect(backend.calls('GET /api/follows').length).toBeGreaterThanOrEqual(times));
+  await renderApp({ path: '/tournaments/t1?tab=schedule', me: aMe() });
+  await screen.findAllByLabelText('в подписках');
+  await followsRead(2);
+  expect(new Set(mockDrawn).size).toBeLessThan(50);
+
+  mockDrawn.length = 0;
+  const readings = backend.calls('GET /api/follows').length;
+  await backend.emit({ type: 'bout', id: 'x3', bout: { ...bouts[3], status: 'called', version: 2 } });
+  await screen.findByText('На ринге');
+  await followsRead(readings + 1);
+  expect(mockDrawn).toEqual(['x3']);
+});
