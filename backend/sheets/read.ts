@@ -20,7 +20,10 @@ const boxerColumns = z.object({
   number: cells.numberCell,
   surname,
   name: name.default(''),
-  birthDate: cells.dateCell,
+  birthDate: cells.dateCell.refine(
+    (day) => Date.parse(day) < Date.now(),
+    'is in the future. Check the year.',
+  ),
   sex: cells.sexCell,
   heightCm: cells.measureCell.pipe(heightCm).optional(),
   club: clubFields.shape.name,

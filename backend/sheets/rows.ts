@@ -10,12 +10,14 @@ export type Row<T> = T & { at(field?: string): string };
 /** A caption, a total or a signature fills no more cells than this. */
 const MAX_REMARK_CELLS = 2;
 
+/** A lone dash is how secretaries write that there is nothing. */
 function tidy(cell: string): string {
   return cell
     .normalize('NFC')
     .replace(/[\u00ad\u200b-\u200f\u2060\ufeff]/g, '')
     .replace(/\s+/g, ' ')
-    .trim();
+    .trim()
+    .replace(/^[-–—]$/, '');
 }
 
 function columnLetters(index: number): string {
@@ -58,6 +60,7 @@ export function readRows<Schema extends z.ZodObject>(
   });
   if (missing.length > 0) return [];
 
+  if (rows.length === headerRow + 1) findings.note(source, 'has no rows under its header.');
   const headerKey = keyOf(headings.join());
   return rows.slice(headerRow + 1).flatMap((raw, index) => {
     const [row, cells] = [headerRow + 1 + index, raw.map(tidy)];
