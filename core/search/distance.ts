@@ -1,40 +1,14 @@
-import { SOUNDS } from './sounds';
-
-/** The cost of a slip of the finger. What Kazakh, Russian and passports usually write differently costs less. */
-export const TYPO = 10;
-const TRANSPOSITION = 8;
-const FEMININE_ENDING = 2;
-
-const SWAPS: [cost: number, pairs: string][] = [
-  [1, 'iy'],
-  [2, 'kh ou'],
-  [3, 'uy iu ck cs'],
-  [4, 'ei eo ae bp uv fv gh gk cC'],
-  [5, 'ao ey ay dt sz sS CS mn fp'],
-  [6, 'ai jz ij jS jC gj bv oy'],
-  [7, 'au eu io'],
-];
-const GAPS: [cost: number, sounds: string][] = [
-  [3, 'iy'],
-  [6, 'aeouh'],
-  [7, 'v'],
-];
-
-const SIZE = SOUNDS.length;
-const swapCosts = new Uint8Array(SIZE * SIZE).map((_, cell) => (cell % (SIZE + 1) === 0 ? 0 : TYPO));
-const gapCosts = new Uint8Array(SIZE).fill(TYPO);
-
-export function encode(sounds: string): number[] {
-  return [...sounds].map((sound) => SOUNDS.indexOf(sound));
-}
-
-for (const [cost, pairs] of SWAPS) {
-  for (const pair of pairs.split(' ')) {
-    const [a, b] = encode(pair) as [number, number];
-    swapCosts[a * SIZE + b] = swapCosts[b * SIZE + a] = cost;
-  }
-}
-for (const [cost, sounds] of GAPS) for (const sound of encode(sounds)) gapCosts[sound] = cost;
+import {
+  encode,
+  FEMININE_ENDING,
+  gapCosts,
+  GAPS_WITHIN,
+  SIZE,
+  swapCosts,
+  SWAPS_WITHIN,
+  TRANSPOSITION,
+  TYPO,
+} from './costs';
 
 /** Stands for a way that has been ruled out. */
 const FAR = 1000;
@@ -70,8 +44,8 @@ export class Distance {
     this.rows = [first];
   }
 
-  /** Sets the stored word's sound number `depth`, and gives the least that a word so begun can cost. */
-  step(depth: number, sound: number): number {
+  /** Sets the stored word's sound number `depth`. */
+  step(depth: number, sound: number): void {
     const { typed, skipCosts, caps, rows, path } = this;
     const above = rows[depth - 1]!;
     const row = (rows[depth] ??= above.slice());
@@ -80,10 +54,8 @@ export class Distance {
     const swaps = sound * SIZE;
     path[depth - 1] = sound;
     let cost = (row[0] = above[0]! + gap > caps[0]! ? FAR : above[0]! + gap);
-    let least = cost;
     for (let place = 0; place < typed.length; place++) {
       const heard = typed[place]!;
-      const cap = caps[place + 1]!;
       cost = Math.min(
         cost + skipCosts[place]!,
         above[place]! + swapCosts[swaps + heard]!,
@@ -92,15 +64,31 @@ export class Distance {
       if (heard === previous && place > 0 && typed[place - 1] === sound) {
         cost = Math.min(cost, rows[depth - 2]![place - 1]! + TRANSPOSITION);
       }
-      if (cost > cap) cost = FAR;
-      if (cost < least) least = cost;
+      if (cost > caps[place + 1]!) cost = FAR;
       row[place + 1] = cost;
-      // The next sound may complete a transposition, which jumps over this row.
-      if (heard === sound && place > 0 && above[place - 1]! + TRANSPOSITION <= cap) {
-        least = Math.min(least, above[place - 1]! + TRANSPOSITION);
-      }
     }
-    return least;
+  }
+
+  /** The sounds that can follow the stored word's first `depth` without the cost passing `limit`, a bit for each. */
+  affordableAfter(depth: number, limit: number): number {
+    const { typed, caps, rows, path } = this;
+    const row = rows[depth]!;
+    const last = depth > 0 ? path[depth - 1]! : -1;
+    let sounds = 0;
+    for (let place = 0; place <= typed.length; place++) {
+      const cost = row[place]!;
+      if (cost <= limit) {
+        sounds |= GAPS_WITHIN[Math.min(TYPO, limit - cost, caps[place]! - cost)]!;
+        if (place === typed.length) break;
+        sounds |= SWAPS_WITHIN[typed[place]!]![Math.min(TYPO, limit - cost, caps[place + 1]! - cost)]!;
+      }
+      if (place + 2 > typed.length) continue;
+      // The first and the second sound of a transposed pair.
+      const most = Math.min(limit, caps[place + 2]!) - TRANSPOSITION;
+      if (cost <= most) sounds |= 1 << typed[place + 1]!;
+      if (last === typed[place + 1] && rows[depth - 1]![place]! <= most) sounds |= 1 << typed[place]!;
+    }
+    return sounds;
   }
 
   /** The cost of the whole typed word against the stored word's first `depth` sounds. */

@@ -1,5 +1,5 @@
 import type { Directory } from './directory';
-import { compareText, type Entry } from './entry';
+import type { Entry } from './entry';
 import type { Span } from './postings';
 import type { Word } from './words';
 
@@ -71,7 +71,7 @@ function matchSeveralWords(scope: Scope, typed: Word[]): Matches {
   );
   const best = [...new Set(found)]
     .map((entry) => ({ entry, rank: rankOf(entry, typed, scope) }))
-    .sort((a, b) => a.rank - b.rank || compareText(a.entry.order, b.entry.order))
+    .sort((a, b) => a.rank - b.rank)
     .map(({ entry }) => entry);
   return { best, total: best.length };
 }

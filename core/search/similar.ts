@@ -1,5 +1,6 @@
 import { inOtherLayout } from './alphabets';
-import { Distance, TYPO } from './distance';
+import { TYPO } from './costs';
+import { Distance } from './distance';
 import { compareText, type Entry } from './entry';
 import type { Scope } from './matches';
 import { soundsOf } from './sounds';

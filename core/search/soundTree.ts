@@ -1,8 +1,10 @@
-import { Distance, encode, TYPO } from './distance';
+import { encode, TYPO } from './costs';
+import { Distance } from './distance';
 import { soundsOf } from './sounds';
 
 interface Branch {
-  sound: number;
+  /** A bit for the sound of each child, in their order, so that a search reads only the children that it enters. */
+  sounds: number;
   children: Branch[];
   /** The spellings that end here. */
   spellings: string[] | undefined;
@@ -23,17 +25,24 @@ const MAX_COMPLETIONS = 12;
 /** A typo and one usual swap. Worse spellings are looked for only when there is none this close. */
 const CLOSE = TYPO + 3;
 
-const newBranch = (sound: number): Branch => ({ sound, children: [], spellings: undefined });
+const newBranch = (): Branch => ({ sounds: 0, children: [], spellings: undefined });
+
+function placeOf(sound: number, { sounds }: Branch): number {
+  let place = 0;
+  for (let earlier = sounds & ((1 << sound) - 1); earlier !== 0; earlier &= earlier - 1) place++;
+  return place;
+}
 
 function plant(root: Branch, sounds: number[], spelling: string): void {
   let branch = root;
   for (const sound of sounds) {
-    let child = branch.children.find((other) => other.sound === sound);
-    if (!child) {
-      child = newBranch(sound);
-      branch.children = branch.children.concat(child).sort((a, b) => a.sound - b.sound);
+    const place = placeOf(sound, branch);
+    if ((branch.sounds & (1 << sound)) === 0) {
+      branch.sounds |= 1 << sound;
+      // A copy has no spare room, which adds up over so many branches.
+      branch.children = branch.children.slice(0, place).concat(newBranch(), branch.children.slice(place));
     }
-    branch = child;
+    branch = branch.children[place]!;
   }
   if (!branch.spellings?.includes(spelling))
     branch.spellings = (branch.spellings ?? []).concat(spelling).sort();
@@ -57,8 +66,8 @@ function completionsOf(branch: Branch): string[] {
  * skips the wide top of the trie, which is the part that grows with the number of surnames.
  */
 export class SoundTree {
-  private readonly heads = newBranch(-1);
-  private readonly tails = newBranch(-1);
+  private readonly heads = newBranch();
+  private readonly tails = newBranch();
 
   constructor(spellings: Iterable<string>) {
     for (const spelling of spellings) this.add(spelling);
@@ -83,9 +92,16 @@ export class SoundTree {
       for (const spelling of spellings) found.set(spelling, Math.min(cost, found.get(spelling) ?? cost));
       if (spellings.length > 0) limit = Math.min(limit, cost + margin);
     };
-    const walk = (distance: Distance, { children }: Branch, depth: number, mostAsStart: number): void => {
-      for (const child of children) {
-        if (distance.step(depth, child.sound) > limit) continue;
+    const walk = (distance: Distance, branch: Branch, depth: number, mostAsStart: number): void => {
+      if (branch.sounds === 0) return;
+      for (
+        let open = branch.sounds & distance.affordableAfter(depth - 1, limit);
+        open !== 0;
+        open &= open - 1
+      ) {
+        const sound = 31 - Math.clz32(open & -open);
+        const child = branch.children[placeOf(sound, branch)]!;
+        distance.step(depth, sound);
         const cost = distance.at(depth);
         if (child.spellings && cost <= limit) keep(child.spellings, cost);
         if (cost <= mostAsStart && cost + UNFINISHED <= limit) keep(completionsOf(child), cost + UNFINISHED);

@@ -43,9 +43,6 @@ function joinPages({ pages }: InfiniteData<Source & SearchResult>): Found {
 export function useSearch(query: string, tournamentId?: string): UseInfiniteQueryResult<Found> {
   const offline = useOffline();
   const focused = useIsFocused();
-  // All running tournaments and not just those of the rows, or each keystroke could reopen the stream.
-  const tournaments = useQuery(queries.tournaments).data?.tournaments ?? [];
-  useLiveTournaments(tournaments.filter(({ status }) => focused && status === 'ongoing').map(({ id }) => id));
   return useInfiniteQuery({
     queryKey: keys.search(query, tournamentId, offline),
     queryFn: async ({ pageParam: offset, signal }): Promise<Source & SearchResult> => {
@@ -61,6 +58,13 @@ export function useSearch(query: string, tournamentId?: string): UseInfiniteQuer
     placeholderData: keepPreviousData,
     subscribed: focused,
   });
+}
+
+/** Keeps rows live for all running tournaments: following only those on show would reopen the stream as one types. */
+export function useLiveSearch(): void {
+  const focused = useIsFocused();
+  const tournaments = useQuery(queries.tournaments).data?.tournaments ?? [];
+  useLiveTournaments(tournaments.filter(({ status }) => focused && status === 'ongoing').map(({ id }) => id));
 }
 
 /** Whether a typed query awaits its first reply. */

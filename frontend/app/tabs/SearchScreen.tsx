@@ -11,6 +11,7 @@ import { BeforeTyping } from '../../components/search/BeforeTyping';
 import { SearchResults } from '../../components/search/SearchResults';
 import { SurnameField } from '../../components/search/SurnameField';
 import { FilterButton, FilterChip } from '../../components/search/TournamentFilter';
+import { useLiveSearch } from '../../hooks/search';
 import { rememberSearch } from '../../store/recentSearches';
 import { useParams, useStack } from '../routes';
 
@@ -19,6 +20,7 @@ const followButton = (boxer: BoxerRow): ReactNode => <FollowButton compact boxer
 export function SearchScreen(): ReactNode {
   const { t } = useTranslation();
   const stack = useStack();
+  useLiveSearch();
   const { tournamentId: preset, q: asked }: { tournamentId?: string; q?: string } = useParams<'Search'>();
   const [tournamentId, setTournamentId] = useState(preset);
   const [text, setText] = useState('');
