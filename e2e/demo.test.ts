@@ -16,7 +16,7 @@ test('a newcomer follows the demo’s suggestion, signs in with the pretend code
 
   await page.getByRole('button', { name: `Найти: ${surname}` }).click();
   await page
-    .getByRole('button', { name: new RegExp(`^Подписаться.*${surname} ${name}`) })
+    .getByRole('button', { name: `Следить: ${surname} ${name}` })
     .first()
     .click();
   await page.getByRole('textbox', { name: 'Номер телефона' }).fill('8 701 555 01 01');

@@ -107,9 +107,9 @@ test('the coach can enter a boxer, and the boxer’s own bout is near', async ()
   const athletes = [{ boxerId: id, declaredWeightKg: 50, level: 'novice' }];
   await coach.ok.post('/entries', { tournamentId: 'turkistan', athletes });
 
-  const boxer = await demo.signIn(DEMO_PHONES.boxer);
+  const boxer = await demo.signIn(DEMO_PHONES.boxer, 'kk');
   const [own] = (await boxer.ok.get('/follows')).follows;
-  expect(await boxer.ok.get('/me')).toMatchObject({ role: 'boxer', boxerId: own.id });
+  expect(await boxer.ok.get('/me')).toMatchObject({ role: 'boxer', boxerId: own.id, lang: 'kk' });
   expect(own.standing.nextBout.boutsAhead).toBeLessThanOrEqual(2);
 });
 

@@ -18,8 +18,8 @@ export async function startDemo(now: string, webAppDir?: string) {
     async suggested() {
       return guest.ok.get(`/boxers/${(await guest.ok.get('/demo')).demo.suggestion.id}`);
     },
-    async signIn(phone: string) {
-      await guest.ok.post('/auth/code', { phone });
+    async signIn(phone: string, lang = 'ru') {
+      await guest.ok.post('/auth/code', { phone, lang });
       const { message } = await guest.ok.get(`/demo/message?phone=${encodeURIComponent(phone)}`);
       return clientOf(url, (await guest.ok.post('/auth/verify', { phone, code: message.code })).token);
     },
