@@ -32,7 +32,13 @@ function messageOf({ id, phone, lang }: User, batch: Alert[]): Message {
   const lines = batch.slice(0, MAX_LINES).map(({ text }) => text);
   if (batch.length > MAX_LINES)
     lines.push(translator(lang)('alerts.more', { number: batch.length - MAX_LINES }));
-  return { id: hashOf(`${id}/${batch[0]!.batch}`), kind: 'alert', phone, lang, text: lines.join('\n\n') };
+  return {
+    id: hashOf(`${id}/${batch[0]!.batch}/${batch[0]!.sentAt}`),
+    kind: 'alert',
+    phone,
+    lang,
+    text: lines.join('\n\n'),
+  };
 }
 
 /** Takes due messages that no other process holds. A user's go in order, or a result could overtake its correction. */
