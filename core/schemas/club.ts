@@ -58,5 +58,6 @@ export const rosterSchema = z.object({ boxers: z.array(rosterBoxerSchema) });
 
 export type RoleChoice = z.infer<typeof roleChoiceSchema>;
 export type Athlete = z.infer<typeof athleteSchema>;
+export type TypedAthlete = z.input<typeof athleteSchema>;
 export type EntryBatch = z.infer<typeof entryBatchSchema>;
 export type RosterBoxer = z.infer<typeof rosterBoxerSchema>;

@@ -1,23 +1,16 @@
 import type { Bout } from '@boxing/core/schemas/public';
 import { clockOf } from '@boxing/core/time';
 import { isOver } from '@boxing/core/tournament/bouts';
-import { fullName, outcomeText, stageName, weightClassName } from '@boxing/core/wording/boxing';
+import { stageName, weightClassName } from '@boxing/core/wording/boxing';
 import { weekdayName } from '@boxing/core/wording/dates';
 import { capitalized, dotted } from '@boxing/core/wording/phrases';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useBoutChange } from '../../hooks/useBoutChange';
-import { Button, Card, Pill, Text } from '../kit';
+import { Button } from '../kit';
 import { useLook } from '../theme';
-
-const TONES = {
-  scheduled: 'neutral',
-  preparing: 'amber',
-  called: 'solid',
-  finished: 'green',
-  cancelled: 'neutral',
-} as const;
+import { PairCard } from '../tournament/PairCard';
 
 interface Action {
   title: string;
@@ -33,6 +26,12 @@ export function StaffBout({ bout, onScore }: { bout: Bout; onScore: () => void }
   const { run, pending } = useBoutChange(bout);
   const { number, status, day, plannedAt } = bout;
   const title = capitalized(number === null ? stageName(t, bout.stage) : t('boxing.boutNumber', { number }));
+  const details = dotted(
+    [day && weekdayName(t, day), plannedAt && clockOf(plannedAt)].filter(Boolean).join(' '),
+    stageName(t, bout.stage),
+    weightClassName(t, bout.category.weightClass),
+    bout.resultType && t(`boxing.resultType.${bout.resultType}`),
+  );
   // All three keep their places as the status moves on, so that a second tap cannot land on another action.
   const actions: Action[] = isOver(bout)
     ? [{ title: t('coach.staff.correct'), onPress: onScore }]
@@ -53,32 +52,8 @@ export function StaffBout({ bout, onScore }: { bout: Bout; onScore: () => void }
       ];
 
   return (
-    <Card variant="row" style={tw`gap-2`}>
-      <View style={tw`flex-row flex-wrap items-center justify-between gap-2`}>
-        <Text variant="h3" tabular>
-          {title}
-        </Text>
-        <Pill text={t(`boxing.boutStatus.${status}`)} tone={TONES[status]} />
-      </View>
-      <Text variant="small" color="quiet">
-        {dotted(
-          [day && weekdayName(t, day), plannedAt && clockOf(plannedAt)].filter(Boolean).join(' '),
-          stageName(t, bout.stage),
-          weightClassName(t, bout.category.weightClass),
-        )}
-      </Text>
-      {(['red', 'blue'] as const).map((corner) => (
-        <View key={corner}>
-          <Text variant="title">{fullName(bout[corner])}</Text>
-          <Text variant="small" color={corner}>
-            {dotted(
-              t(`boxing.corner.${corner}`),
-              bout.winnerId === bout[corner].id && outcomeText(t, bout, bout.winnerId),
-            )}
-          </Text>
-        </View>
-      ))}
-      <View style={tw`mt-1 flex-row flex-wrap gap-2`}>
+    <PairCard bout={bout} title={title} details={details}>
+      <View style={tw`flex-row flex-wrap gap-1.5 px-3 pb-3 pt-2`}>
         {actions.map(({ due, disabled, ...action }) => (
           <Button
             key={action.title}
@@ -88,10 +63,10 @@ export function StaffBout({ bout, onScore }: { bout: Bout; onScore: () => void }
             variant={due ? (status === 'scheduled' ? 'tinted' : 'primary') : 'secondary'}
             label={`${action.title}: ${title}`}
             disabled={disabled || pending}
-            style={tw`grow px-2.5`}
+            style={tw`grow px-1.5`}
           />
         ))}
       </View>
-    </Card>
+    </PairCard>
   );
 }

@@ -33,7 +33,7 @@ export function StaffPanel({ tournamentId, ring }: { tournamentId: string; ring:
       : undefined;
 
   return (
-    <View style={tw`column mt-3 gap-3.5`}>
+    <View style={tw`column gap-3.5`}>
       <Text role="heading" aria-level={2} variant="h3">
         {t('coach.staff.title')}
       </Text>

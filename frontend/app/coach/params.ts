@@ -1,0 +1,1 @@
+export type CoachParams = { Club: undefined; Athlete: { id?: string }; Entry: undefined };
