@@ -55,7 +55,7 @@ export function Schedule({ tournament }: { tournament: TournamentDetail }): Reac
       ListHeaderComponent={
         <View style={tw`gap-2.5`}>
           <DayPicker days={days} today={today} value={day} onChange={setDay} />
-          <RingPicker tournament={tournament} value={ring} onChange={setRing} />
+          {tournament.rings > 1 && <RingPicker tournament={tournament} value={ring} onChange={setRing} />}
           <Loaded query={query}>{() => null}</Loaded>
         </View>
       }
