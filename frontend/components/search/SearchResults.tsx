@@ -1,15 +1,13 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSearch } from '../../hooks/search';
+import { useLasting } from '../../hooks/useLasting';
 import { Failure } from '../frame/Loaded';
 import { Banner, Button, Scroll, Skeleton } from '../kit';
 import { useLook } from '../theme';
 import { FoundRows, type RowActions } from './FoundRows';
 import { Verdict } from './Verdict';
-
-/** Most replies come sooner, and a skeleton would only flash. */
-const SKELETON_DELAY_MS = 250;
 
 interface SearchResultsProps extends RowActions {
   /** Must be searchable. */
@@ -19,21 +17,13 @@ interface SearchResultsProps extends RowActions {
   header?: ReactNode;
 }
 
-function Waiting(): ReactNode {
-  const [late, setLate] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(setLate, SKELETON_DELAY_MS, true);
-    return () => clearTimeout(timer);
-  }, []);
-  return late && <Skeleton avatar lines={3} />;
-}
-
 /** The answer to a query in all its states. It fills a screen that has `scroll={false}`. */
 export function SearchResults({ query, filter, header, action, onOpen }: SearchResultsProps): ReactNode {
   const { t } = useTranslation();
   const { tw } = useLook();
   const search = useSearch(query, filter?.tournamentId);
   const { data: found, error, hasNextPage, isFetchNextPageError, fetchNextPage, refetch } = search;
+  const slow = useLasting(!found && !error);
   const loadMore = (): void => void fetchNextPage({ cancelRefetch: false });
   const retryWith = (onPress: () => unknown) => ({ title: t('common.retry'), onPress });
 
@@ -41,7 +31,7 @@ export function SearchResults({ query, filter, header, action, onOpen }: SearchR
     return (
       <Scroll contentContainerStyle={tw`gap-3`}>
         {header}
-        {error ? <Failure error={error} onRetry={refetch} /> : <Waiting />}
+        {error ? <Failure error={error} onRetry={refetch} /> : slow && <Skeleton avatar lines={3} />}
       </Scroll>
     );
   }

@@ -2,6 +2,7 @@ import { QUERY_LENGTH } from '@boxing/core/vocabulary';
 import { useRef, useState, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsSearching } from '../../hooks/search';
+import { useLasting } from '../../hooks/useLasting';
 import { SearchField, type FieldHandle } from '../kit';
 import { KazakhLetters } from './KazakhLetters';
 
@@ -23,6 +24,7 @@ interface SurnameFieldProps {
 /** The search field, over a row of Kazakh letters that are typed in at the cursor. */
 export function SurnameField({ field, value, onChange, onSubmit, ...rest }: SurnameFieldProps): ReactNode {
   const { t } = useTranslation();
+  const busy = useLasting(useIsSearching());
   const selected = useRef<Selection>(null);
   // The cursor is ours only from an inserted letter until the user next types or moves it.
   const [cursor, setCursor] = useState<Selection>();
@@ -48,7 +50,7 @@ export function SurnameField({ field, value, onChange, onSubmit, ...rest }: Surn
         ref={field}
         label={t('search.field')}
         value={value}
-        busy={useIsSearching()}
+        busy={busy}
         maxLength={QUERY_LENGTH.max}
         autoCapitalize="words"
         selection={cursor}
