@@ -9,6 +9,11 @@ const MIN_SECRET_LENGTH = 16;
 const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
 const LOG_LEVELS = ['silent', 'error', 'warn', 'info', 'debug'] as const;
 
+/** Whether a secret may be sent there. */
+export function isPrivateChannel({ protocol, hostname }: URL): boolean {
+  return protocol === 'https:' || (protocol === 'http:' && LOOPBACK.test(hostname));
+}
+
 const NEEDS_SECRET = `must be at least ${MIN_SECRET_LENGTH} Latin letters, digits or signs, with no spaces. \`openssl rand -hex 32\` makes one.`;
 const secret = z.string(NEEDS_SECRET).regex(new RegExp(`^[!-~]{${MIN_SECRET_LENGTH},}$`), NEEDS_SECRET);
 
@@ -52,8 +57,7 @@ const serveVariables = z.object({
     'must be an address with no path, such as https://boxing.example.',
   ).optional(),
   GATEWAY_URL: address(
-    ({ protocol, hostname, username, password }) =>
-      !username && !password && (protocol === 'https:' || (protocol === 'http:' && LOOPBACK.test(hostname))),
+    (url) => isPrivateChannel(url) && !url.username && !url.password,
     'must be an https:// address with no password in it. Sign-in codes go there, so http:// is for this machine only.',
   ).optional(),
   GATEWAY_SECRET: secret.optional(),

@@ -34,7 +34,8 @@ function firstToAnswer(folder: string, names: string[]): Promise<Socket | undefi
         await once(socket, 'connect');
         return socket;
       } catch (error) {
-        if (!['ECONNREFUSED', 'ENOENT'].includes((error as NodeJS.ErrnoException).code!)) throw error;
+        if (!['ECONNREFUSED', 'ECONNRESET', 'ENOENT'].includes((error as NodeJS.ErrnoException).code!))
+          throw error;
       }
     }
     return undefined;
@@ -62,7 +63,9 @@ export async function lockFolder(
 
   // Each listens before it looks for rivals, so of two that start together at most one goes on.
   const others = (await locksIn(folder)).filter((name) => name !== own);
-  const rival = await firstToAnswer(folder, others);
+  const rival = await firstToAnswer(folder, others).catch((error: unknown) =>
+    release().then(() => Promise.reject(error)),
+  );
   if (rival) {
     rival.destroy();
     await release();

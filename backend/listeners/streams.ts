@@ -100,7 +100,8 @@ export class Streams {
     const bytes = encode(events);
     for (const response of readers) {
       if (response.writableLength > MAX_UNSENT_BYTES) response.destroy();
-      else response.write(bytes);
+      // Straight to the socket, which spares each reader a cork and a tick.
+      else response.socket?.write(bytes);
     }
   }
 }
