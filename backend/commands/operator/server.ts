@@ -3,16 +3,12 @@ import { id } from '@boxing/core/schemas/fields';
 import { InvalidArgumentError } from 'commander';
 import { ruleText } from '../../sheets/field-rules';
 import { connect, type Call } from '../client';
-import { readPort } from '../settings';
+import { isPrivateChannel, readPort } from '../settings';
 import { inertLines } from './terminal';
-
-const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
 
 function serverAddress(): string {
   const address = process.env.SERVER_URL?.trim() || `http://127.0.0.1:${readPort()}`;
-  const url = URL.canParse(address) ? new URL(address) : undefined;
-  if (url?.protocol === 'https:' || (url?.protocol === 'http:' && LOOPBACK.test(url.hostname)))
-    return url.origin;
+  if (URL.canParse(address) && isPrivateChannel(new URL(address))) return new URL(address).origin;
   throw new Error(
     'SERVER_URL must be an address such as https://boxing.example. The organizer key goes there, so http:// is for this machine only.',
   );
