@@ -8,7 +8,8 @@ import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 
 export type TabParams = {
   Tournaments: undefined;
-  Search: undefined;
+  /** `q` fills the field. */
+  Search: { q?: string } | undefined;
   Following: undefined;
   Settings: undefined;
 };
@@ -16,7 +17,7 @@ export type TabParams = {
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   /** The Search tab's screen, pushed over a tournament. */
-  Search: { tournamentId?: string };
+  Search: { tournamentId?: string; q?: string };
   Tournament: { id: string; tab?: 'brackets' | 'schedule' | 'next'; categoryId?: string };
   Boxer: { id: string };
   Bout: { id: string };
@@ -42,6 +43,6 @@ export function useParams<Name extends keyof StackParams>(): NonNullable<StackPa
 }
 
 /** Closes any pushed pages and shows a tab. */
-export function openTab(screen: TabName): void {
-  navigationRef.navigate('Tabs', { screen }, { pop: true });
+export function openTab<Name extends TabName>(screen: Name, params?: TabParams[Name]): void {
+  navigationRef.navigate('Tabs', { screen, params } as StackParams['Tabs'], { pop: true });
 }

@@ -32,7 +32,6 @@ export async function forgetAccount(): Promise<void> {
   // Resetting, unlike removing, also empties the screens that are mounted.
   for (const query of queryClient.getQueryCache().findAll({ queryKey: keys.mine() })) {
     query.reset();
-    query.setState({ data: undefined, dataUpdatedAt: 0, status: 'pending' });
   }
   await Promise.allSettled([
     writeToken(null),

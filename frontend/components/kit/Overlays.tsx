@@ -8,6 +8,7 @@ import { IconTile, type IconName } from './Icon';
 import { Rise } from './motion';
 import { Scroll } from './Scroll';
 import { Text } from './Text';
+import { Toasts } from './Toasts';
 
 interface OverlayProps {
   visible: boolean;
@@ -43,6 +44,7 @@ function Overlay({ visible, title, onClose, place, children }: OverlayProps & { 
       >
         {children}
       </KeyboardAvoidingView>
+      <Toasts />
     </Modal>
   );
 }

@@ -1,7 +1,8 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useId, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
 import { hideToast, useToast } from '../../store/toast';
 import { useLook } from '../theme';
 import { Button, IconButton } from './Button';
@@ -12,12 +13,25 @@ import { Text } from './Text';
 const SHOWN_MS = { plain: 4_000, withAction: 8_000 };
 const ICONS = { green: 'check-circle', amber: 'info', error: 'error' } as const;
 
-/** Shows what `showToast` was last given. */
+/** The mounted `Toasts`, oldest first. */
+const usePlaces = create<string[]>(() => []);
+
+function useIsTopPlace(): boolean {
+  const place = useId();
+  useEffect(() => {
+    usePlaces.setState((places) => [...places, place], true);
+    return () => usePlaces.setState((places) => places.filter((other) => other !== place), true);
+  }, [place]);
+  return usePlaces((places) => places.at(-1) === place);
+}
+
+/** Shows what `showToast` was last given. A sheet covers the app's own, so it mounts another, which takes over. */
 export function Toasts(): ReactNode {
   const { t } = useTranslation();
   const { tw } = useLook();
   const { top } = useSafeAreaInsets();
-  const toast = useToast((state) => state.toast);
+  const onTop = useIsTopPlace();
+  const toast = useToast((state) => (onTop ? state.toast : null));
 
   useEffect(() => {
     if (!toast) return;

@@ -1,15 +1,17 @@
 import '../../services/texts';
 import type { Me } from '@boxing/core/schemas/account';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, cleanup, render, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { resetStores } from 'zustand';
 import { navigationRef } from '../../app/routes';
 import { Shell } from '../../app/Shell';
 import { openAccount } from '../../services/account';
 import { saveCache } from '../../services/offlineCache';
 import { queryClient } from '../../services/queryClient';
-import { useAccount } from '../../store/account';
 import { usePreferences } from '../../store/preferences';
+import { readStores } from '../../store/stored';
 import { backend } from './backend';
 
 interface Start {
@@ -44,7 +46,11 @@ export async function restartApp(path: string | null = null) {
   await saveCache();
   cleanup();
   queryClient.clear();
-  useAccount.setState({ token: null });
+  // Resetting a stored store overwrites its copy, which a kill would not.
+  const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  resetStores();
+  await AsyncStorage.multiSet(stored);
+  await readStores();
   await renderApp({ path });
 }
 
@@ -71,4 +77,9 @@ export async function renderPart(ui, options: Start = {}) {
 export function currentRoute() {
   const { name, params } = navigationRef.getCurrentRoute();
   return { name, params };
+}
+
+/** Lets time go by under `jest.useFakeTimers()`. */
+export function pass(ms: number) {
+  return act(() => jest.advanceTimersByTimeAsync(ms));
 }

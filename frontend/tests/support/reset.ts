@@ -7,6 +7,10 @@ import { noteServerTime } from '../../services/serverClock';
 import { writeToken } from '../../services/tokenStorage';
 import { backend } from './backend';
 
+// Timers and replies update the app by themselves, and the tests wait for what they show.
+const logError = console.error;
+console.error = (...parts) => void (String(parts[0]).includes('not wrapped in act') || logError(...parts));
+
 beforeEach(() => {
   globalThis.fetch = backend.fetch;
   jest.spyOn(AccessibilityInfo, 'isReduceMotionEnabled').mockResolvedValue(true);
