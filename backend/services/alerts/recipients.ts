@@ -31,6 +31,7 @@ export function recipientsOf(drafts: readonly AlertDraft[], { now, userId }: Aud
     news: draft.news && digest(draft.news),
   }));
   const ms = (instant: SQL): SQL => sql`(extract(epoch from ${instant}) * 1000)::bigint`;
+  // Earlier alerts are looked up by subquery: given a join, the planner reads each user's whole history.
   return sql`
     select d.n, u.id as user_id, u.lang, d.news,
       ${ms(sql`ring.sent_at`)} > ${now - QUIET_AFTER_RING_ALERT}::bigint as dropped
@@ -39,7 +40,9 @@ export function recipientsOf(drafts: readonly AlertDraft[], { now, userId }: Aud
       leads_to bigint, planned_at bigint, ring_key text, news text)
     join follows f on f.boxer_id = d.boxer_id ${userId ? sql`and f.user_id = ${userId}` : sql``}
     join users u on u.id = f.user_id
-    left join alerts ring on ring.user_id = u.id and ring.key = d.ring_key
+    left join lateral (
+      select sent_at, planned_at from alerts
+      where d.ring_key is not null and user_id = u.id and key = d.ring_key limit 1) ring on true
     where (u.alert_types ? d.type or (d.ring_key is not null and u.alert_types ? 'ring'))
       and (d.leads_to is null or d.leads_to - u.lead_minutes * ${MINUTE}::bigint <= ${now}::bigint)
       and (d.ring_key is null
@@ -48,7 +51,7 @@ export function recipientsOf(drafts: readonly AlertDraft[], { now, userId }: Aud
         select told.news from alerts told
         where told.user_id = u.id and told.category_id = d.category_id and told.type = 'bracket'
         order by told.id desc limit 1))
-      and not exists (select from alerts sent where sent.user_id = u.id and sent.key = d.key)`;
+      and (d.leads_to is null or (select true from alerts where user_id = u.id and key = d.key) is null)`;
 }
 
 /** The drafts that somebody is owed. Mostly there are none, and nothing needs wording or locking. */
