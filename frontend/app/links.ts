@@ -23,7 +23,11 @@ export function appLinks(): LinkingOptions<StackParams> {
         Inbox: 'inbox',
         SignIn: 'sign-in',
         Role: 'role',
-        Coach: 'coach',
+        Coach: {
+          path: 'coach',
+          initialRouteName: 'Club',
+          screens: { Club: '', Athlete: 'athlete/:id?', Entry: 'entry' },
+        },
       },
     },
   };

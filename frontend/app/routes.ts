@@ -5,10 +5,11 @@ import {
   type NavigatorScreenParams,
 } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import type { CoachParams } from './coach/params';
 
 export type TabParams = {
   Tournaments: undefined;
-  /** `q` fills the field. */
+  /** `q` fills the field; an empty one clears and focuses it. */
   Search: { q?: string } | undefined;
   Following: undefined;
   Settings: undefined;
@@ -25,7 +26,7 @@ export type StackParams = {
   Inbox: undefined;
   SignIn: { reason?: 'follow' } | undefined;
   Role: undefined;
-  Coach: undefined;
+  Coach: NavigatorScreenParams<CoachParams> | undefined;
 };
 
 export type TabName = keyof TabParams;

@@ -9,14 +9,20 @@ import type {
   Tournament,
   TournamentDetail,
 } from '@boxing/core/schemas/public';
-import { queryOptions, type QueryKey } from '@tanstack/react-query';
+import {
+  queryOptions,
+  type DataTag,
+  type QueryKey,
+  type UnusedSkipTokenOptions,
+} from '@tanstack/react-query';
 import { http } from '../services/http';
 import { keys, type ScheduleFilter } from '../services/keys';
 
-type Read<T> = ReturnType<typeof read<T>>;
+type Read<T> = UnusedSkipTokenOptions<T> & { queryKey: DataTag<QueryKey, T, Error> };
 
-function read<T>(queryKey: QueryKey, path: string, query?: ScheduleFilter) {
-  return queryOptions({
+/** A query whose data is the reply to one GET. */
+export function read<T>(queryKey: QueryKey, path: string, query?: ScheduleFilter): Read<T> {
+  return queryOptions<T>({
     queryKey,
     queryFn: ({ signal }) => http.get<T>(path, { query: { ...query }, signal }),
   });

@@ -49,7 +49,6 @@ async function exchange(url: string, init: RequestInit): Promise<{ status: numbe
 
 async function request<T>(method: string, path: string, sent: unknown, options: Options = {}): Promise<T> {
   const { query, signal, timeoutMs = TIMEOUT_MS, token = useAccount.getState().token } = options;
-  const isJson = sent !== undefined && !(sent instanceof FormData);
   const attempt = new AbortController();
   const abort = (): void => attempt.abort();
   const timer = setTimeout(abort, timeoutMs);
@@ -57,8 +56,8 @@ async function request<T>(method: string, path: string, sent: unknown, options: 
 
   const { status, body } = await exchange(apiUrl(path, query), {
     method,
-    headers: { ...bearer(token), ...(isJson && { 'content-type': 'application/json' }) },
-    body: isJson ? JSON.stringify(sent) : (sent as FormData | undefined),
+    headers: { ...bearer(token), ...(sent !== undefined && { 'content-type': 'application/json' }) },
+    body: JSON.stringify(sent),
     signal: attempt.signal,
   })
     .catch((error: unknown) => {
@@ -92,7 +91,7 @@ export async function checkConnection(): Promise<void> {
   check = undefined;
 }
 
-/** Paths are under /api. A call throws a `Refusal` or `NoAnswer`. A body is JSON, or `FormData`. */
+/** Paths are under /api. A call throws a `Refusal` or `NoAnswer`. */
 export const http = {
   get: <T>(path: string, options?: Options): Promise<T> => request('GET', path, undefined, options),
   post: <T = void>(path: string, body?: unknown, options?: Options): Promise<T> =>

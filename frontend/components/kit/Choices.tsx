@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Children, useRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useLook } from '../theme';
 import { Icon, type IconName } from './Icon';
@@ -54,12 +54,31 @@ export function Chip({
   );
 }
 
+interface StripProps {
+  label?: string;
+  /** The index of the child that must be in view when the row first shows. */
+  chosen?: number;
+  children: ReactNode;
+}
+
 /** A row that scrolls sideways, out to the screen's edges. With a label it is a group of radio buttons. */
-export function Strip({ label, children }: { label?: string; children: ReactNode }): ReactNode {
+export function Strip({ label, chosen = 0, children }: StripProps): ReactNode {
   const { tw } = useLook();
+  const row = useRef<ScrollView>(null);
+  const placed = useRef(false);
+
+  function showChosen(width: number): void {
+    if (placed.current || !width) return;
+    placed.current = true;
+    if (chosen > 1)
+      row.current?.scrollTo({ x: (width * (chosen - 1)) / Children.count(children), animated: false });
+  }
+
   return (
     <ScrollView
+      ref={row}
       horizontal
+      onContentSizeChange={showChosen}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={tw`-mx-5 shrink-0 grow-0`}
@@ -91,7 +110,12 @@ export function Chips<T>({
       onPress={() => onChange(option.value)}
     />
   ));
-  if (!wrap) return <Strip label={label}>{chips}</Strip>;
+  if (!wrap)
+    return (
+      <Strip label={label} chosen={options.findIndex((option) => option.value === value)}>
+        {chips}
+      </Strip>
+    );
   return (
     <View role="radiogroup" aria-label={label} style={tw`flex-row flex-wrap gap-2`}>
       {chips}

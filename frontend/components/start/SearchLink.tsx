@@ -9,7 +9,10 @@ export function SearchLink(): ReactNode {
   const { t } = useTranslation();
   const { tw } = useLook();
   return (
-    <Card onPress={() => openTab('Search')} style={tw`min-h-13 flex-row items-center gap-2.5 py-2`}>
+    <Card
+      onPress={() => openTab('Search', { q: '' })}
+      style={tw`min-h-13 flex-row items-center gap-2.5 py-2`}
+    >
       <Icon name="search" size={22} color="green" />
       <Text color="quiet" style={tw`shrink`}>
         {t('common.start.findBoxer')}

@@ -2,7 +2,7 @@ import '../../services/texts';
 import type { Me } from '@boxing/core/schemas/account';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, cleanup, render, waitFor } from '@testing-library/react-native';
+import { act, cleanupAsync, render, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { resetStores } from 'zustand';
 import { navigationRef } from '../../app/routes';
@@ -44,7 +44,7 @@ export async function renderApp({ path = null, ...options }: Start & { path?: st
 /** Kills the app and starts it again, with only what it had stored. */
 export async function restartApp(path: string | null = null) {
   await saveCache();
-  cleanup();
+  await cleanupAsync();
   queryClient.clear();
   // Resetting a stored store overwrites its copy, which a kill would not.
   const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
