@@ -69,6 +69,8 @@ function statusOf(token, method, path, body?, headers = {}) {
   return new Promise<number>((resolve, reject) => {
     const sending = request(site.url, {
       ...{ method, path },
+      // The server closes the connection after an oversized address, without saying so.
+      agent: false,
       headers: {
         ...(body && { 'content-type': 'application/json', 'content-length': Buffer.byteLength(body) }),
         ...(token && { authorization: `Bearer ${token}` }),
@@ -127,7 +129,6 @@ describe.each(['a guest', 'a user', 'an approved coach', 'the organizer'])('from
       yield {
         what: 'long address',
         path: `${addressOf(route)}&${'x'.repeat(20_000)}`,
-        headers: { connection: 'close' },
       };
       if (route.method !== 'GET')
         yield { what: 'large body', body: '{', headers: { 'content-length': 17 * 2 ** 20 } };
