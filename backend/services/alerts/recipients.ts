@@ -30,6 +30,8 @@ export function recipientsOf(drafts: readonly AlertDraft[], { now, userId }: Aud
     ring_key: draft.ringKey,
     news: draft.news && digest(draft.news),
   }));
+  // The planner cannot see into the JSON, and without this list it reads every follow.
+  const boxerIds = [...new Set(drafts.map(({ boxerId }) => boxerId))];
   const ms = (instant: SQL): SQL => sql`(extract(epoch from ${instant}) * 1000)::bigint`;
   // Earlier alerts are looked up by subquery: given a join, the planner reads each user's whole history.
   return sql`
@@ -43,7 +45,8 @@ export function recipientsOf(drafts: readonly AlertDraft[], { now, userId }: Aud
     left join lateral (
       select sent_at, planned_at from alerts
       where d.ring_key is not null and user_id = u.id and key = d.ring_key limit 1) ring on true
-    where (u.alert_types ? d.type or (d.ring_key is not null and u.alert_types ? 'ring'))
+    where f.boxer_id = any(${sql.param(boxerIds)}::text[])
+      and (u.alert_types ? d.type or (d.ring_key is not null and u.alert_types ? 'ring'))
       and (d.leads_to is null or d.leads_to - u.lead_minutes * ${MINUTE}::bigint <= ${now}::bigint)
       and (d.ring_key is null
         or abs(d.leads_to - coalesce(${ms(sql`ring.planned_at`)}, d.planned_at)) >= ${DRIFT_MINUTES * MINUTE}::bigint)
