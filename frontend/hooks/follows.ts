@@ -1,10 +1,15 @@
 import type { BoxerRow } from '@boxing/core/schemas/public';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { matchQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useStack } from '../app/routes';
 import { setFollowed, useWishes } from '../services/follows';
+import { keys } from '../services/keys';
+import { refreshSoon } from '../services/live/refresh';
 import { useSignedIn } from '../store/account';
+import { useConnection } from '../store/connection';
 import { queries } from './queries';
 import { keepFollowForSignIn } from './useAwaitedFollow';
+import { STANDING_REFRESH_MS } from './useFreshness';
+import { useLiveEvents, useLiveTournaments } from './useLive';
 
 /** The account's follows as the backend last gave them, and the boxers to show: with unconfirmed taps applied. */
 export function useFollows(): { query: UseQueryResult<{ follows: BoxerRow[] }>; boxers: BoxerRow[] } {
@@ -43,4 +48,18 @@ export function useFollowToggle(boxer: BoxerRow): { followed: boolean; toggle: (
       stack.navigate('SignIn', { reason: 'follow' });
     },
   };
+}
+
+/** Keeps the follows current on every screen, since the start screen and the phone's reminders depend on them. */
+export function useLiveFollows(): void {
+  const { boxers } = useFollows();
+  const watching = useConnection(({ foreground, offline }) => foreground && !offline) && boxers.length > 0;
+  useQuery({ ...queries.follows, enabled: watching, refetchInterval: STANDING_REFRESH_MS });
+  useLiveTournaments(
+    boxers.map(({ standing }) => (standing.state === 'not_entered' ? null : standing.tournament?.id)),
+  );
+  // An alert may be the first news of a tournament that the stream does not carry.
+  useLiveEvents(({ type }) => {
+    if (type === 'alerts') refreshSoon((query) => matchQuery({ queryKey: keys.follows }, query));
+  });
 }

@@ -25,26 +25,18 @@ function awaitedBoxer(): BoxerRow | null {
   return Date.now() < until ? boxer : null;
 }
 
-function openPages(): string[] {
-  return navigationRef.getRootState()?.routes.map(({ name }) => name) ?? [];
-}
-
 function isSigningIn(): boolean {
-  return openPages().includes('SignIn');
+  return navigationRef.getRootState()?.routes.some(({ name }) => name === 'SignIn') ?? false;
 }
 
-/** Returns to a sign-in that a restart cut short, and forgets the tap of a guest who backs out of it. */
+/** Forgets the tap of a guest who backs out of sign-in. */
 function watchSignIn(): () => void {
   let wasSigningIn = isSigningIn();
-  const stop = navigationRef.addListener('state', () => {
+  return navigationRef.addListener('state', () => {
     const backedOut = wasSigningIn && !isSigningIn() && useAccount.getState().token === null;
     if (backedOut) useAwaited.setState({ boxer: null });
     wasSigningIn = isSigningIn();
   });
-  const openedByLink = openPages().length > 1;
-  if (awaitedBoxer() && !openedByLink && useAccount.getState().token === null)
-    navigationRef.navigate('SignIn', { reason: 'follow' });
-  return stop;
 }
 
 /** Carries out a guest's Follow once the guest has signed in. */

@@ -1,4 +1,3 @@
-import { MINUTE } from '@boxing/core/time';
 import { capitalized } from '@boxing/core/wording/phrases';
 import {
   inRingText,
@@ -10,11 +9,8 @@ import {
 } from '@boxing/core/wording/standing';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { phoneOffsetAt } from '../../services/phoneClock';
 import { IconLine, Text, type IconName } from '../kit';
-
-export function phoneOffsetAt(instant: string): number {
-  return -new Date(instant).getTimezoneOffset() * MINUTE;
-}
 
 /** What stands between now and the bout. An old copy's queue has surely moved, so it is left out. */
 export function QueueLines({

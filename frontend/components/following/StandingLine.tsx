@@ -10,13 +10,19 @@ import { Icon, Text } from '../kit';
 import { useLook } from '../theme';
 import { isFleeting, STANDING_LOOKS } from './standingLooks';
 
+interface StandingLineProps {
+  boxer: Pick<BoxerRow, 'id' | 'standing'>;
+  /** The standing is from an old copy, as it always is while offline. */
+  stale?: boolean;
+}
+
 /** Where a boxer stands, for a row of a list. */
-export function StandingLine({ boxer }: { boxer: Pick<BoxerRow, 'id' | 'standing'> }): ReactNode {
+export function StandingLine({ boxer, stale = false }: StandingLineProps): ReactNode {
   const { t } = useTranslation();
   const { tw } = useLook();
   const now = useServerNow(MINUTE);
   const { state, nextBout } = boxer.standing;
-  const doubtful = useOffline() && isFleeting(state);
+  const doubtful = (useOffline() || stale) && isFleeting(state);
   const { icon, tone } = STANDING_LOOKS[state];
   const accent = doubtful || tone === 'neutral' ? 'quiet' : tone === 'amber' ? 'amber' : 'green';
   const line = standingLine(t, boxer, now);
