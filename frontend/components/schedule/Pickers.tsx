@@ -18,7 +18,7 @@ export function DayPicker(props: PickerProps<string> & { days: string[]; today: 
   const { days, today, value, onChange } = props;
   const { t } = useTranslation();
   return (
-    <Strip label={t('tournament.days')}>
+    <Strip label={t('tournament.days')} chosen={days.indexOf(value)}>
       {days.map((day) => {
         const [top, date] = [
           day === today ? capitalized(t('boxing.today')) : weekdayName(t, day),
