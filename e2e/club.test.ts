@@ -119,9 +119,7 @@ test('acceptance check 8: a weight of 300 kg shows an error and saves nothing', 
   await site.publish(upcomingTournament('u'));
   const user = await signInCoach(site);
   await user.ok.post('/roster', ATHLETE);
-  const page = await open('/coach', { user });
-  await page.getByRole('tab', { name: 'Заявки' }).click();
-  await press(page, 'Подать заявку');
+  const page = await open('/coach/entry', { user });
   await tick(page, 'Серікова Аружан', '300');
   await press(page, 'Отправить заявку');
   await seeText(page, 'Вес — от 20 до 150 кг');

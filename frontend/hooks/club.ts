@@ -1,16 +1,14 @@
 import type { RosterBoxer } from '@boxing/core/schemas/club';
 import type { ClubEntry, ClubResults } from '@boxing/core/schemas/club-progress';
 import type { BoxerRow, Club } from '@boxing/core/schemas/public';
-import { queryOptions } from '@tanstack/react-query';
-import { http } from '../services/http';
 import { keys } from '../services/keys';
+import { read } from './queries';
 import { STANDING_REFRESH_MS } from './useFreshness';
 
 /** All that a change of role or club puts out of date. */
 export const CLUB_KEY = keys.mine('club');
 
-const ofClub = <T>(path: string) =>
-  queryOptions({ queryKey: [...CLUB_KEY, path], queryFn: ({ signal }) => http.get<T>(path, { signal }) });
+const ofClub = <T>(path: string) => read<T>([...CLUB_KEY, path], path);
 const live = { meta: { live: true } };
 
 export const clubQueries = {
