@@ -94,7 +94,7 @@ test("from a coach's sign-up to a result at the board that reaches a following p
 
   const account = await site.signIn();
   await account.ok.post('/follows', { boxerId: aruzhan });
-  const parent = await open('/tournaments/u?tab=brackets', { user: account });
+  const parent = await open('/following', { user: account });
   await seeText(parent, 'Серікова Аружан');
 
   const staff = await open('/tournaments/u/board/1', { user: await signInStaff(site, 'u') });
@@ -107,7 +107,7 @@ test("from a coach's sign-up to a result at the board that reaches a following p
   await seeText(staff, 'Победа: Серікова Аружан');
   await press(staff, 'Подтвердить');
 
-  await seeText(parent, /1 место/);
+  await seeText(parent, 'Победа по очкам');
   expect((await account.ok.get('/notifications')).notifications).toContainEqual(
     expect.objectContaining({ type: 'result', boutId: 'final' }),
   );
