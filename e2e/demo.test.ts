@@ -24,7 +24,8 @@ test('a newcomer follows the demo’s suggestion, signs in with the pretend code
   await seeText(page, 'сообщение не отправлялось');
   await page.getByRole('button', { name: 'Ввести этот код' }).click();
   await page.getByRole('tab', { name: /Подписки/ }).click();
-  await seeText(page, `${surname} ${name}`);
+  // The Search tab stays in the page, so read only what a screen reader would.
+  const shown = () => page.locator('body').ariaSnapshot();
 
   for (const [status, words] of [
     ['preparing', /Готовится/],
@@ -33,8 +34,9 @@ test('a newcomer follows the demo’s suggestion, signs in with the pretend code
   ] as const) {
     while ((await demo.guest.ok.get(`/bouts/${standing.nextBout.id}`)).status !== status)
       await demo.pass(10_000);
-    await seeText(page, words);
+    await expect.poll(shown).toMatch(words);
   }
+  await expect.poll(shown).not.toMatch(/На ринге/);
 });
 
 test('outside the demo, its parts draw nothing and log no error', async ({ open }) => {
