@@ -1,3 +1,4 @@
+import { ringAndNumber } from '@boxing/core/wording/boxing';
 import { capitalized } from '@boxing/core/wording/phrases';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
@@ -20,11 +21,7 @@ export function BoutScreen(): ReactNode {
   useLiveTournaments([bout?.tournamentId]);
   return (
     <PageScreen
-      title={
-        bout?.number
-          ? capitalized(t('boxing.boutNumber', { number: bout.number }))
-          : t('following.bout.title')
-      }
+      title={(bout && capitalized(ringAndNumber(t, bout))) || t('following.bout.title')}
       subtitle={bout && updatedText(t, bout, freshness)}
       onRefresh={query.refetch}
     >

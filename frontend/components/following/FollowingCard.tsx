@@ -11,13 +11,14 @@ import { Avatar, Card, Icon, Text, Touch } from '../kit';
 import { useLook } from '../theme';
 import { StandingBody } from './StandingBody';
 import { StatusPills } from './StatusPills';
+import { useNarrow } from './useNarrow';
 
 interface FollowingCardProps {
   boxer: BoxerRow;
   freshness: Freshness;
   /** A button beside the name. */
   action?: ReactNode;
-  /** A warning over the bout. */
+  /** A warning under the bout. */
   children?: ReactNode;
 }
 
@@ -26,6 +27,7 @@ export function FollowingCard({ boxer, freshness, action, children }: FollowingC
   const { t } = useTranslation();
   const { tw } = useLook();
   const stack = useStack();
+  const narrow = useNarrow();
   const { standing } = boxer;
   const earlier = decidingBout(standing) ? null : standing.lastBout;
   const won = earlier?.winnerId === boxer.id;
@@ -36,7 +38,7 @@ export function FollowingCard({ boxer, freshness, action, children }: FollowingC
           onPress={() => stack.push('Boxer', { id: boxer.id })}
           style={tw`flex-1 flex-row items-center gap-3`}
         >
-          <Avatar person={boxer} photo={boxer.photoUrls[0]} />
+          {!narrow && <Avatar person={boxer} photo={boxer.photoUrls[0]} />}
           <View style={tw`flex-1`}>
             <Text variant="h3">{fullName(boxer)}</Text>
             <Text variant="small" color="quiet">
@@ -50,8 +52,8 @@ export function FollowingCard({ boxer, freshness, action, children }: FollowingC
         {action}
       </View>
       <StatusPills standing={standing} freshness={freshness} />
-      {children}
       <StandingBody boxer={boxer} freshness={freshness} />
+      {children}
       {earlier && (
         <Touch
           onPress={() => stack.push('Bout', { id: earlier.id })}

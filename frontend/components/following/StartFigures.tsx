@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '../kit';
 import { useLook } from '../theme';
+import { useNarrow } from './useNarrow';
 
 interface FigureProps {
   over: string;
@@ -18,14 +19,15 @@ interface FigureProps {
 
 function Figure({ over, figure, under, end }: FigureProps): ReactNode {
   const { tw } = useLook();
+  const narrow = useNarrow();
   const align = tw.style(end && 'text-right');
   return (
-    <View style={tw.style('shrink', !end && 'grow')}>
+    <View style={tw.style(end ? 'max-w-1/2' : 'flex-1')}>
       <Text variant="tiny" weight="semibold" color="quiet" style={align}>
         {capitalized(over)}
       </Text>
       <Text
-        variant="h1"
+        variant={narrow ? 'h2' : 'h1'}
         color={figure ? 'text' : 'quiet'}
         aria-hidden={!figure}
         maxFontSizeMultiplier={1.3}
@@ -59,7 +61,7 @@ export function StartFigures({
   const day = bout.day && hallDayName(t, bout.day, hall);
   const besidePlan = planned && t('following.plannedAt', { time: planned });
   return (
-    <View style={tw`flex-row gap-3`}>
+    <View style={tw`flex-row gap-2`}>
       {bout.status === 'called' && !stale ? (
         <Figure over={t('following.underWay')} figure={t('following.now')} under={besidePlan} />
       ) : estimated ? (

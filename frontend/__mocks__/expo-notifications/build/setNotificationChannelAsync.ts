@@ -1,0 +1,1 @@
+export const setNotificationChannelAsync = async (): Promise<null> => null;
