@@ -83,3 +83,14 @@ test('with no signal, an opened tournament is still searched, until the signal i
   await page.context().setOffline(false);
   await seeText(page, 'Иванов Даниил');
 });
+
+test("the start screen's look-alike field opens Search ready for typing, each time", async ({ open }) => {
+  const page = await open('/');
+  for (const surname of ['Ким', 'Ли']) {
+    await page.getByRole('button', { name: 'Найти боксёра' }).click();
+    await expect.poll(() => hasFocus(fieldOf(page))).toBe(true);
+    await page.keyboard.type(surname);
+    expect(await fieldOf(page).inputValue()).toBe(surname);
+    await page.getByRole('tab', { name: 'Турниры' }).click();
+  }
+});

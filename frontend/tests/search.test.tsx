@@ -1,5 +1,5 @@
 import { Refusal } from '@boxing/core/refusal';
-import { act, cleanupAsync, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { queryClient } from '../services/queryClient';
 import { keys } from '../services/keys';
 import { lineUpKey } from '../services/savedBoxers';
@@ -43,11 +43,6 @@ const press = async (name) => {
   const button = await screen.findByRole('button', { name });
   await act(async () => fireEvent.press(button));
 };
-
-async function restartOnSearch() {
-  await cleanupAsync();
-  await restartApp('/search');
-}
 
 /** Holds each reply until the test gives it. */
 function holdReplies() {
@@ -189,7 +184,7 @@ describe('offline', () => {
     });
     queryClient.setQueryData(keys.schedule('t1'), { bouts });
     backend.setReachable(false);
-    await restartOnSearch();
+    await restartApp('/search');
   }
 
   test('opened tournaments are still searched after a restart, and the screen says which', async () => {
@@ -223,7 +218,7 @@ describe('before typing', () => {
     await renderApp({ path: '/search?q=Касым' });
     await press(/Барыс · Шымкент/);
     expect(currentRoute()).toEqual({ name: 'Boxer', params: { id: 'b1' } });
-    await restartOnSearch();
+    await restartApp('/search');
     await press(/Касым/);
     expect(field().props.value).toBe('Касым');
     await type('');

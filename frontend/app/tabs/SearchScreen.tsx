@@ -21,7 +21,7 @@ export function SearchScreen(): ReactNode {
   const { t } = useTranslation();
   const stack = useStack();
   useLiveSearch();
-  const { tournamentId: preset, q: asked }: { tournamentId?: string; q?: string } = useParams<'Search'>();
+  const { tournamentId: preset, q: asked } = useParams<'Search'>();
   const [tournamentId, setTournamentId] = useState(preset);
   const [text, setText] = useState('');
   const field = useRef<FieldHandle>(null);
