@@ -31,6 +31,14 @@ jest.mock('expo-constants', () => ({
 }));
 jest.mock('expo-font', () => ({ loadAsync: async () => {}, isLoaded: () => true }));
 jest.mock('expo-haptics');
+jest.mock('expo-speech', () => ({
+  getAvailableVoicesAsync: async () => [],
+  speak: jest.fn(),
+  stop: async () => {},
+}));
+jest.mock('expo-notifications/build/setNotificationChannelAsync', () => ({
+  setNotificationChannelAsync: jest.fn(),
+}));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'ru' }] }));
 jest.mock('expo-secure-store', () => {
   const items = new Map();
