@@ -12,16 +12,14 @@ import { useTranslation } from 'react-i18next';
 import { phoneOffsetAt } from '../../services/phoneClock';
 import { IconLine, Text, type IconName } from '../kit';
 
-/** What stands between now and the bout. An old copy's queue has surely moved, so it is left out. */
-export function QueueLines({
-  bout,
-  hall,
-  stale,
-}: {
+export interface AwaitedBoutProps {
   bout: AwaitedBout;
   hall: HallNow;
   stale: boolean;
-}): ReactNode {
+}
+
+/** What stands between now and the bout. An old copy's queue has surely moved, so it is left out. */
+export function QueueLines({ bout, hall, stale }: AwaitedBoutProps): ReactNode {
   const { t } = useTranslation();
   const start = bout.status === 'called' ? null : (bout.estimatedAt ?? bout.plannedAt);
   const moved = movedText(t, bout, hall);

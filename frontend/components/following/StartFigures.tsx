@@ -1,12 +1,13 @@
 import { clockOf } from '@boxing/core/time';
 import { stageName } from '@boxing/core/wording/boxing';
 import { capitalized, dotted } from '@boxing/core/wording/phrases';
-import { estimatedClock, hallDayName, type AwaitedBout, type HallNow } from '@boxing/core/wording/standing';
+import { estimatedClock, hallDayName } from '@boxing/core/wording/standing';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '../kit';
 import { useLook } from '../theme';
+import type { AwaitedBoutProps } from './QueueLines';
 import { useNarrow } from './useNarrow';
 
 interface FigureProps {
@@ -45,15 +46,7 @@ function Figure({ over, figure, under, end }: FigureProps): ReactNode {
 }
 
 /** The two things that a parent looks for, when and where, in large figures. */
-export function StartFigures({
-  bout,
-  hall,
-  stale,
-}: {
-  bout: AwaitedBout;
-  hall: HallNow;
-  stale: boolean;
-}): ReactNode {
+export function StartFigures({ bout, hall, stale }: AwaitedBoutProps): ReactNode {
   const { t } = useTranslation();
   const { tw } = useLook();
   const planned = bout.plannedAt && clockOf(bout.plannedAt);
