@@ -144,3 +144,15 @@ test('every standing is named to a screen reader in both languages, and fits 320
     expect(await page.evaluate('document.documentElement.scrollWidth')).toBe(320);
   }
 });
+
+test('with the stream down, the result and its alert still come by polling', async ({ site, open }) => {
+  const user = await followerOf(site, 'b1');
+  const page = await open('/following', {
+    user,
+    prepare: (each) => each.route('**/api/events*', (route) => route.abort()),
+  });
+  await seeText(page, 'Ким Артём');
+  await site.score('cup-k1-r1p0', 'b1');
+  await page.getByRole('alert').filter({ hasText: 'победа по очкам' }).waitFor();
+  await seeText(page, 'Победа, ждём пары');
+});
