@@ -116,6 +116,7 @@ test('streams are limited for one address and in all, and a closed one frees its
 });
 
 test('health tells of alerts that the gateway keeps refusing', async () => {
+  await site.setClock(at('10:30'));
   const user = await site.signIn();
   await user.ok.patch('/me', { messengerAlerts: true });
   await user.ok.post('/follows', { boxerId: 'b3' });
