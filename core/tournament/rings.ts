@@ -1,4 +1,4 @@
-import { estimateStarts } from '../estimate';
+import { estimateStarts, type QueuedBout } from '../estimate';
 import { hallDay, HOUR, plannedInstant } from '../time';
 import { compareKnown, isOver } from './bouts';
 import { resolveBracket, slotOf } from './bracket';
@@ -47,9 +47,15 @@ export function ringQueues(state: TournamentState): Map<string, BoutRecord[]> {
 /** Where each unfinished bout of one queue stands, by slot id. */
 export function queuePlaces(queue: BoutRecord[], utcOffset: string, now: number): Map<string, QueuePlace> {
   const running = [now, now - OVERRUN].some((at) => hallDay(at, utcOffset) === queue[0]?.day);
-  const timed = (bout: BoutRecord): BoutRecord & { plannedAt: number | null } => {
-    const planned = plannedInstant(bout.day, bout.plannedTime, utcOffset);
-    return { ...bout, plannedAt: planned === null ? null : Date.parse(planned) };
+  const timed = ({ day, plannedTime, status, resultType, calledAt, finishedAt }: BoutRecord): QueuedBout => {
+    const planned = plannedInstant(day, plannedTime, utcOffset);
+    return {
+      plannedAt: planned === null ? null : Date.parse(planned),
+      status,
+      resultType,
+      calledAt,
+      finishedAt,
+    };
   };
   const estimates = running ? estimateStarts(queue.map(timed), now) : [];
   const inRing = queue

@@ -66,8 +66,22 @@ export class TournamentView {
     const { utcOffset } = this.state.tournament;
     const [red, blue] = [this.corner(record.redBoxerId!), this.corner(record.blueBoxerId!)];
     return {
-      ...{ id, tournamentId: this.id, categoryId, version, round, position, number, day, ring },
-      ...{ status, redBoxerId: red.id, blueBoxerId: blue.id, winnerId, resultType, red, blue },
+      id,
+      tournamentId: this.id,
+      categoryId,
+      version,
+      round,
+      position,
+      number,
+      day,
+      ring,
+      status,
+      redBoxerId: red.id,
+      blueBoxerId: blue.id,
+      winnerId,
+      resultType,
+      red,
+      blue,
       stage: stageOf(resolveBracket(this.state.categories.get(categoryId)!), round),
       plannedAt: plannedInstant(day, record.plannedTime, utcOffset),
       movedFrom: movedFrom && {
