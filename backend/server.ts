@@ -1,3 +1,4 @@
+import { keepCurrent } from './catalog/freshness';
 import { openContext, type Context, type Parts } from './context';
 import type { Api } from './http/api';
 import { createApi } from './http/app';
@@ -51,8 +52,7 @@ export async function buildServer(parts: Parts): Promise<Server> {
   });
 
   void api.register(async (scope: Api) => {
-    // Another process may have answered a write whose notice has yet to arrive here.
-    if (parts.engine.shared) scope.addHook('onRequest', () => context.syncCatalog());
+    if (parts.engine.shared) keepCurrent(scope, context);
     for (const routes of ROUTES) routes(scope, context);
     healthRoutes(scope, context, alerts);
     if (!parts.settings.demo) noDemoRoute(scope);

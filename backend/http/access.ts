@@ -2,6 +2,8 @@ import { Refusal } from '@boxing/core/refusal';
 import { eq } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../context';
+import { batched } from '../database/batched';
+import { isAnyOf } from '../database/bulk';
 import { signIns, users, type User } from '../database/schema/accounts';
 import { hashOf, matchesHash } from '../services/secrets';
 import type { Api } from './api';
@@ -31,15 +33,19 @@ export function holdsOrganizerKey({ settings }: Context, request: FastifyRequest
   );
 }
 
+const callersWith = batched(
+  (db, tokenHashes) =>
+    db
+      .select({ user: users, tokenHash: signIns.tokenHash })
+      .from(signIns)
+      .innerJoin(users, eq(users.id, signIns.userId))
+      .where(isAnyOf(signIns.tokenHash, tokenHashes)),
+  (caller: Caller) => caller.tokenHash,
+);
+
 export async function callerOf({ db }: Context, request: FastifyRequest): Promise<Caller> {
   const bearer = bearerOf(request);
-  const [caller] = bearer
-    ? await db
-        .select({ user: users, tokenHash: signIns.tokenHash })
-        .from(signIns)
-        .innerJoin(users, eq(users.id, signIns.userId))
-        .where(eq(signIns.tokenHash, hashOf(bearer)))
-    : [];
+  const [caller] = bearer ? await callersWith(db, hashOf(bearer)) : [];
   if (!caller) throw new Refusal('unauthorized', 'Sign in first.');
   return caller;
 }

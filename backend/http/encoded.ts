@@ -1,6 +1,7 @@
 import { gzipSync } from 'node:zlib';
 import { once } from '@boxing/core/once';
 import type { FastifyReply } from 'fastify';
+import { LRUCache } from 'lru-cache';
 import { hashOf } from '../services/secrets';
 import { acceptsGzip } from './compression';
 
@@ -24,4 +25,12 @@ export class Encoded {
     else if (acceptsGzip(reply.request)) reply.header('content-encoding', 'gzip').send(this.gzipped());
     else reply.send(this.plain);
   }
+}
+
+export function keptReplies(): LRUCache<string, Encoded> {
+  return new LRUCache({
+    max: 10_000,
+    maxSize: 64 * 1024 * 1024,
+    sizeCalculation: ({ plain }) => plain.length,
+  });
 }

@@ -1,15 +1,10 @@
 import type { TournamentView } from '@boxing/core/tournament/view';
 import type { FastifyReply } from 'fastify';
-import { LRUCache } from 'lru-cache';
-import { Encoded } from './encoded';
+import { Encoded, keptReplies } from './encoded';
 
 const serials = new WeakMap<TournamentView, number>();
 let lastSerial = 0;
-const kept = new LRUCache<string, Encoded>({
-  max: 10_000,
-  maxSize: 64 * 1024 * 1024,
-  sizeCalculation: ({ plain }) => plain.length,
-});
+const kept = keptReplies();
 
 /** Sends a reply that depends on the view and `key` alone: a hall full of phones has it built and compressed once. */
 export function sendShared<T>(reply: FastifyReply, view: TournamentView, key: string, build: () => T): void {

@@ -9,11 +9,14 @@ import {
   signedInSchema,
   verifySchema,
 } from '@boxing/core/schemas/account';
+import type { FastifyReply } from 'fastify';
 import type { Context } from '../context';
 import { signedInScope } from '../http/access';
 import { DONE, doneSchema, type Api } from '../http/api';
+import { JSON_TYPE } from '../http/encoded';
+import { boxerListJson } from '../resources/kept-boxers';
 import { deleteAccount, describeUser, savePreferences, savePushToken, signOut } from '../services/account';
-import { follow, listFollows, unfollow } from '../services/follows';
+import { follow, followedBoxers, listFollows, unfollow } from '../services/follows';
 import { sendCode, verifyCode } from '../services/sign-in';
 
 export function signInRoutes(api: Api, context: Context): void {
@@ -85,9 +88,14 @@ export function accountRoutes(root: Api, context: Context): void {
     api.get(
       '/api/follows',
       { schema: { summary: 'Followed boxers and where they stand', response: list } },
-      async ({ caller }) => ({
-        follows: await listFollows(context, caller.user.id),
-      }),
+      async ({ caller }, reply: FastifyReply) => {
+        // Every open Following screen asks after every bout, so the rows come ready encoded.
+        const boxers = await followedBoxers(context, caller.user.id);
+        const rows = boxerListJson(context.catalog, boxers, context.clock.now());
+        return reply
+          .type(JSON_TYPE)
+          .send(Buffer.concat([Buffer.from('{"follows":'), rows, Buffer.from('}')]));
+      },
     );
 
     api.post(

@@ -20,10 +20,12 @@ import type { Context } from '../context';
 import { filter, type Api } from '../http/api';
 import { sendShared } from '../http/shared-reply';
 import { boutDetail } from '../resources/bouts';
-import { boxerCard } from '../resources/boxers';
+import { encodedBoxerCard } from '../resources/kept-boxers';
+import { keptSchedules } from '../resources/kept-schedules';
 
 export function publicRoutes(api: Api, { catalog, clock }: Context): void {
   const viewOf = (id: string): TournamentView => found(catalog.views.get(id), 'tournament');
+  const scheduleOf = keptSchedules(catalog);
   const byId = <T extends z.ZodType>(summary: string, reply: T) => ({
     summary,
     params: idParams,
@@ -80,14 +82,7 @@ export function publicRoutes(api: Api, { catalog, clock }: Context): void {
       },
     },
     ({ params, query }, reply) => {
-      const view = viewOf(params.id);
-      sendShared(reply, view, `schedule/${query.day}/${query.ring}`, () => ({
-        bouts: view
-          .schedule()
-          .filter(
-            (bout) => (!query.day || bout.day === query.day) && (!query.ring || bout.ring === query.ring),
-          ),
-      }));
+      scheduleOf(viewOf(params.id), query).sendTo(reply);
     },
   );
 
@@ -113,7 +108,7 @@ export function publicRoutes(api: Api, { catalog, clock }: Context): void {
     boutDetail(catalog, params.id, clock.now()),
   );
 
-  api.get('/api/boxers/:id', { schema: byId("A boxer's card", boxerCardSchema) }, ({ params }) =>
-    boxerCard(catalog, found(catalog.publicBoxer(params.id), 'boxer'), clock.now()),
-  );
+  api.get('/api/boxers/:id', { schema: byId("A boxer's card", boxerCardSchema) }, ({ params }, reply) => {
+    encodedBoxerCard(catalog, found(catalog.publicBoxer(params.id), 'boxer'), clock.now()).sendTo(reply);
+  });
 }

@@ -2,24 +2,33 @@ import { found, Refusal } from '@boxing/core/refusal';
 import type { BoxerRow } from '@boxing/core/schemas/public';
 import { MAX_FOLLOWS } from '@boxing/core/vocabulary';
 import { and, asc, eq } from 'drizzle-orm';
+import type { StoredBoxer } from '../catalog/load';
 import type { Context } from '../context';
+import { batched } from '../database/batched';
+import { isAnyOf } from '../database/bulk';
 import type { Queries } from '../database/engine';
 import { users } from '../database/schema/accounts';
 import { follows } from '../database/schema/follows';
 import { alertOnInterest } from '../listeners/alerts';
 import { boxerRow } from '../resources/boxers';
 
-export async function listFollows({ db, catalog, clock }: Context, userId: string): Promise<BoxerRow[]> {
-  const rows = await db
-    .select({ boxerId: follows.boxerId })
-    .from(follows)
-    .where(eq(follows.userId, userId))
-    .orderBy(asc(follows.createdAt), asc(follows.boxerId));
-  const now = clock.now();
-  return rows.flatMap(({ boxerId }) => {
-    const boxer = catalog.publicBoxer(boxerId);
-    return boxer ? [boxerRow(catalog, boxer, now)] : [];
-  });
+const followsOf = batched(
+  (db, userIds) =>
+    db
+      .select({ userId: follows.userId, boxerId: follows.boxerId })
+      .from(follows)
+      .where(isAnyOf(follows.userId, userIds))
+      .orderBy(asc(follows.createdAt), asc(follows.boxerId)),
+  ({ userId }) => userId,
+);
+
+export async function followedBoxers({ db, catalog }: Context, userId: string): Promise<StoredBoxer[]> {
+  return (await followsOf(db, userId)).flatMap(({ boxerId }) => catalog.publicBoxer(boxerId) ?? []);
+}
+
+export async function listFollows(context: Context, userId: string): Promise<BoxerRow[]> {
+  const boxers = await followedBoxers(context, userId);
+  return boxers.map((boxer) => boxerRow(context.catalog, boxer, context.clock.now()));
 }
 
 /** Follows all of the boxers or none, inside the caller's transaction. Following twice changes nothing. */

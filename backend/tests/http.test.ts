@@ -98,6 +98,17 @@ test('users who ask at the same moment each get their own list', async () => {
   ]);
 });
 
+test('a kept card is 304 until a write or the clock changes it', async () => {
+  async function changes(act: () => Promise<unknown>) {
+    const etag = (await get('/api/boxers/b1')).headers.get('etag');
+    await act();
+    return (await get('/api/boxers/b1', { 'if-none-match': etag })).status !== 304;
+  }
+  expect(await changes(async () => {})).toBe(false);
+  expect(await changes(() => site.setClock(at('10:30')))).toBe(true);
+  expect(await changes(() => site.score('t-k1-r1p0', 'b1'))).toBe(true);
+});
+
 test('streams are limited for one address and in all, and a closed one frees its place', async () => {
   const streams = new Streams(site.clock, { inAll: 3, perAddress: 2 });
   function open(address: string) {
@@ -128,4 +139,30 @@ test('health tells of alerts that the gateway keeps refusing', async () => {
     status: 'alerts_late',
     alerts: { oldestSeconds: 180 },
   });
+});
+
+test('kept schedules follow results, a new round, a move and a new name', async () => {
+  const document = tournamentOf('s', [lines('s', 4)]);
+  await site.publish(document);
+  async function expectCurrent() {
+    const all = site.context.catalog.views.get('s').schedule();
+    for (const day of ['', '2027-03-12', '2027-03-13'])
+      for (const ring of ['', 1, 2])
+        expect((await site.guest.ok.get(`/tournaments/s/schedule?day=${day}&ring=${ring}`)).bouts).toEqual(
+          all.filter((bout) => (!day || bout.day === day) && (!ring || bout.ring === ring)),
+        );
+  }
+  for (const write of [
+    () => site.patchBout('s-k1-r2p0', { day: '2027-03-13', ring: 2 }),
+    () => site.score('s-k1-r1p0', 's1'),
+    () => site.score('s-k1-r1p1', 's3'),
+    () => site.score('s-k1-r1p0', 's2'),
+    () => site.patchBout('s-k1-r2p0', { day: '2027-03-12', ring: 1 }),
+    () => site.patchBout('s-k1-r2p0', { number: 77 }),
+    () => site.patchBout('s-k1-r1p1', { status: 'scheduled' }),
+    () => site.publish({ id: 's', boxers: [{ id: 's1', name: 'Ерлан' }] }),
+  ]) {
+    await write();
+    await expectCurrent();
+  }
 });
