@@ -20,8 +20,12 @@ export function boxerRow(
   now: number,
   runs = catalog.runsOf(boxer.id),
 ): BoxerRow {
+  const { id, surname, name, club } = catalog.corner(boxer.id);
   return {
-    ...catalog.corner(boxer.id),
+    id,
+    surname,
+    name,
+    club,
     birthYear: parseInt(boxer.birthDate),
     sex: boxer.sex,
     photoUrls: boxer.photoIds.map(photoUrl),

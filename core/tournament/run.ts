@@ -20,18 +20,18 @@ export interface Run extends Participant {
 /** Takes one of the view's participants. */
 export function runOf(view: TournamentView, boxerId: string): Run {
   const participant = view.participants().get(boxerId)!;
-  const run = { ...participant, view, boxerId };
+  const run = { view, boxerId, ...participant };
   if (participant.line === null)
-    return { ...run, path: [], bouts: [], place: null, stillIn: false, alone: false };
+    return { path: [], bouts: [], place: null, stillIn: false, alone: false, ...run };
 
   const bracket = resolveBracket(view.state.categories.get(participant.categoryId!)!);
   const path = pathOf(bracket, boxerId, participant.line);
   return {
-    ...run,
     path,
     bouts: path.flatMap(({ bout }) => (bout ? [view.present(bout)] : [])),
     place: medalsOf(bracket).find((medal) => medal.boxerId === boxerId)?.place ?? null,
     stillIn: path.every(({ advances }) => advances === undefined || advances === boxerId),
     alone: bracket.entrants === 1,
+    ...run,
   };
 }
