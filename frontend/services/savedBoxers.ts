@@ -36,11 +36,20 @@ function withBouts({ id, standing }: BoxerRow, bouts: Bout[], now: number): Stan
   const known = standing.nextBout ?? standing.lastBout;
   const latest = [known, ...bouts]
     .filter((bout) => bout !== null)
-    .filter((bout) => bout.tournamentId === standing.tournament?.id && [bout.redBoxerId, bout.blueBoxerId].includes(id))
+    .filter(
+      (bout) =>
+        bout.tournamentId === standing.tournament?.id && [bout.redBoxerId, bout.blueBoxerId].includes(id),
+    )
     .sort((a, b) => b.round - a.round || b.version - a.version)[0];
   if (!latest || latest === known) return standing;
   if (isOver(latest)) return { ...standing, state: 'not_entered', nextBout: null, lastBout: latest };
-  const nextBout = { ...latest, estimatedAt: null, boutsAhead: null, inRing: null, opponent: opponentOf(latest, id) };
+  const nextBout = {
+    ...latest,
+    estimatedAt: null,
+    boutsAhead: null,
+    inRing: null,
+    opponent: opponentOf(latest, id),
+  };
   return { ...standing, state: upcomingState(nextBout, now), nextBout };
 }
 
@@ -67,15 +76,25 @@ class SavedBoxers {
     ];
     this.tournaments = lineUps.map(({ tournament }) => tournament).reverse();
     this.rows = new Map(rows.map((row) => [row.id, row]));
-    this.bouts = cached<{ bouts: Bout[] }>(([root]) => root === 'schedule' || root === 'bracket').flatMap(({ bouts }) => bouts);
-    this.members = new Map(lineUps.map(({ tournament, boxers }) => [tournament.id, new Set(boxers.map(([id]) => id))]));
-    this.running = new Set(rows.filter(({ standing }) => standing.tournament?.status === 'ongoing').map(({ id }) => id));
+    this.bouts = cached<{ bouts: Bout[] }>(([root]) => root === 'schedule' || root === 'bracket').flatMap(
+      ({ bouts }) => bouts,
+    );
+    this.members = new Map(
+      lineUps.map(({ tournament, boxers }) => [tournament.id, new Set(boxers.map(([id]) => id))]),
+    );
+    this.running = new Set(
+      rows.filter(({ standing }) => standing.tournament?.status === 'ongoing').map(({ id }) => id),
+    );
     this.index = new SearchIndex(this.rows.values());
   }
 
   /** A tournament that was never opened cannot filter, since its boxers are not known. */
   search(query: string, tournamentId: string | undefined, offset: number, now: number): SearchResult {
-    const page = this.index.search(query, { running: this.running, within: this.members.get(tournamentId), offset });
+    const page = this.index.search(query, {
+      running: this.running,
+      within: this.members.get(tournamentId),
+      offset,
+    });
     const rowOf = (id: string): BoxerRow => {
       const row = this.rows.get(id)!;
       return { ...row, standing: withBouts(row, this.bouts, now) };
@@ -87,7 +106,9 @@ class SavedBoxers {
 let kept: SavedBoxers | undefined;
 
 queryClient.getQueryCache().subscribe((event) => {
-  const changesData = event.type === 'removed' || (event.type === 'updated' && ['success', 'setState'].includes(event.action.type));
+  const changesData =
+    event.type === 'removed' ||
+    (event.type === 'updated' && ['success', 'setState'].includes(event.action.type));
   if (changesData && event.query.meta?.stored !== false) kept = undefined;
 });
 
