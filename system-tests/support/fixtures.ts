@@ -4,13 +4,17 @@ import { DEFAULT_UTC_OFFSET } from '@boxing/core/vocabulary';
 import { readBackup } from '../../backend/backup/file';
 import type { Client } from '../../backend/tests/support/site';
 
-/** Publishes tournament `t` of so many lone finals. They are in two days, so the real clock raises no alert. */
+/**
+ * Publishes tournament `t` of so many lone finals. They are in two days, so the real clock raises no alert.
+ * No two boxers share a name, so no two alerts share a text.
+ */
 export async function publishFinals(organizer: Client, count: number) {
   const day = addDays(hallDay(Date.now(), DEFAULT_UTC_OFFSET), 2);
   const draws = lines('', count).map((number) => [`red${number}`, `blue${number}`]);
-  const { id, bouts, ...document } = tournamentOf('t', draws, { startDate: day, endDate: day });
+  const { id, bouts, boxers, ...document } = tournamentOf('t', draws, { startDate: day, endDate: day });
   await organizer.ok.put(`/organizer/tournaments/${id}`, {
     ...document,
+    boxers: boxers.map((boxer) => ({ ...boxer, name: boxer.id })),
     bouts: bouts.map((bout) => ({ ...bout, day })),
   });
   return bouts.map((bout, index) => ({
