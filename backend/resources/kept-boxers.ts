@@ -8,7 +8,7 @@ import { boxerCard, boxerRow } from './boxers';
 
 const KEPT_BOXERS = 10_000;
 const SECOND = 1000;
-const [OPEN, COMMA, CLOSE] = [Buffer.from('['), Buffer.from(','), Buffer.from(']')];
+const COMMA = Buffer.from(',');
 
 interface Kept<T> {
   value: T;
@@ -45,10 +45,19 @@ const boxerRowJson = kept(
   (json) => Buffer.from(json),
 );
 
-/** A JSON array of rows. */
-export function boxerListJson(catalog: Catalog, boxers: StoredBoxer[], now: number): Buffer {
-  const rows = boxers.flatMap((boxer) => [COMMA, boxerRowJson(catalog, boxer, now)]).slice(1);
-  return Buffer.concat([OPEN, ...rows, CLOSE]);
+/** A JSON object that holds each of `lists` as an array of rows, and then `rest` as it is. */
+export function jsonWithBoxers(
+  catalog: Catalog,
+  now: number,
+  lists: Record<string, StoredBoxer[]>,
+  rest: object = {},
+): Buffer {
+  const parts = Object.entries(lists).flatMap(([name, boxers], place) => [
+    Buffer.from(`${place === 0 ? '{' : '],'}"${name}":[`),
+    ...boxers.flatMap((boxer) => [COMMA, boxerRowJson(catalog, boxer, now)]).slice(1),
+  ]);
+  const tail = JSON.stringify(rest).slice(1);
+  return Buffer.concat([...parts, Buffer.from(tail === '}' ? ']}' : `],${tail}`)]);
 }
 
 export const encodedBoxerCard = kept(

@@ -14,7 +14,7 @@ import type { Context } from '../context';
 import { signedInScope } from '../http/access';
 import { DONE, doneSchema, type Api } from '../http/api';
 import { JSON_TYPE } from '../http/encoded';
-import { boxerListJson } from '../resources/kept-boxers';
+import { jsonWithBoxers } from '../resources/kept-boxers';
 import { deleteAccount, describeUser, savePreferences, savePushToken, signOut } from '../services/account';
 import { follow, followedBoxers, listFollows, unfollow } from '../services/follows';
 import { sendCode, verifyCode } from '../services/sign-in';
@@ -90,11 +90,8 @@ export function accountRoutes(root: Api, context: Context): void {
       { schema: { summary: 'Followed boxers and where they stand', response: list } },
       async ({ caller }, reply: FastifyReply) => {
         // Every open Following screen asks after every bout, so the rows come ready encoded.
-        const boxers = await followedBoxers(context, caller.user.id);
-        const rows = boxerListJson(context.catalog, boxers, context.clock.now());
-        return reply
-          .type(JSON_TYPE)
-          .send(Buffer.concat([Buffer.from('{"follows":'), rows, Buffer.from('}')]));
+        const follows = await followedBoxers(context, caller.user.id);
+        return reply.type(JSON_TYPE).send(jsonWithBoxers(context.catalog, context.clock.now(), { follows }));
       },
     );
 

@@ -4,13 +4,13 @@ import { lineUpSchema, searchQuerySchema, searchResultSchema } from '@boxing/cor
 import type { FastifyReply } from 'fastify';
 import type { Context } from '../context';
 import { filter, type Api } from '../http/api';
+import { JSON_TYPE } from '../http/encoded';
 import { sendShared } from '../http/shared-reply';
-import { lineUpOf, searchEncoder } from '../resources/search';
+import { lineUpOf, searchPageJson } from '../resources/search';
 import { BoxerSearch } from '../services/search';
 
 export function searchRoutes(api: Api, { catalog, clock }: Context): void {
   const search = new BoxerSearch(catalog);
-  const encode = searchEncoder(catalog);
 
   api.get(
     '/api/boxers',
@@ -24,9 +24,7 @@ export function searchRoutes(api: Api, { catalog, clock }: Context): void {
     ({ query }, reply) => {
       const now = clock.now();
       // Each row has passed the schema already.
-      (reply as FastifyReply)
-        .type('application/json; charset=utf-8')
-        .send(encode(search.find(query, now), now));
+      (reply as FastifyReply).type(JSON_TYPE).send(searchPageJson(catalog, search.find(query, now), now));
     },
   );
 
