@@ -28,8 +28,7 @@ function slotId(categoryId: string, round: number, position: number): string {
   return `pair-${createHash('sha256').update(`${categoryId}/${round}/${position}`).digest('hex').slice(0, 20)}`;
 }
 
-function openWrite(context: Context, tx: Queries, moment: WriteMoment): CatalogWrite {
-  const { catalog } = context;
+function openWrite({ catalog }: Context, tx: Queries, moment: WriteMoment): CatalogWrite {
   const { revision } = moment;
   const savedClubs = new Map<string, ClubRecord>();
   const savedBoxers = new Map<string, BoxerRecord>();
@@ -67,7 +66,7 @@ function openWrite(context: Context, tx: Queries, moment: WriteMoment): CatalogW
           const boxer = savedBoxers.get(boxerId) ?? catalog.boxers.get(boxerId)!;
           return cornerFrom(boxer, savedClubs.get(boxer.clubId) ?? catalog.clubs.get(boxer.clubId)!);
         });
-        await alertOnWrite(context, tx, { before, after, moment });
+        await alertOnWrite(tx, { before, after, moment });
       }
       return state;
     },

@@ -6,8 +6,10 @@ import { isShown, noticeOf } from '../services/alerts/inbox';
 import { userTopic } from './streams';
 
 /** Sends each user with a stream open on this process one event, with all of the batch that is theirs. */
-export async function streamBatch({ db, streams }: Context, batch: string): Promise<void> {
+export async function streamBatch({ db, streams, syncCatalog }: Context, batch: string): Promise<void> {
   if (streams.size === 0) return;
+  // The write's own events go first: the whole hall waits for those.
+  await syncCatalog();
   const rows = await db
     .select()
     .from(alerts)

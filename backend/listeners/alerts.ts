@@ -16,7 +16,7 @@ export function allTimedAlerts(catalog: Catalog, now: number): AlertDraft[] {
 }
 
 /** Records a write's alerts, in its transaction. */
-export async function alertOnWrite(_context: Context, tx: Queries, write: TournamentWrite): Promise<void> {
+export async function alertOnWrite(tx: Queries, write: TournamentWrite): Promise<void> {
   const { now, revision } = write.moment;
   await recordAlerts(tx, alertsOfWrite(write), { now, batch: `write-${revision}` });
 }

@@ -107,3 +107,23 @@ test('a bout postponed after its ring alert is announced again before each new t
     expect.stringContaining('Қасымов Әли: бой через 30 мин, в 10:00'),
   ]);
 });
+
+test('the write that shows the delay sends it, without waiting for a sweep', async () => {
+  const parent = await follower(site, ['b5']);
+  await pass(site, '09:50', '10:01');
+  await site.patchBout(bout(0), { status: 'called' });
+  expect(await typesOf(parent)).toEqual(['ring']);
+  site.clock.stoppedAt = Date.parse(at('10:30'));
+  await site.score(bout(0), 'b1');
+  expect(await textsOf(parent, 'schedule')).toEqual([expect.stringContaining('ринг задерживается')]);
+});
+
+test('a new round on a late ring is announced with its estimate, not only a time that has passed', async () => {
+  const parent = await follower(site, ['b1']);
+  await run(['11:00', '11:10', '11:20', '11:30', '11:40', '11:50', '12:00', '12:10']);
+  await pass(site, '12:19');
+  await site.score(bout(7), 'b15');
+  expect(await textsOf(parent, 'bracket')).toEqual([
+    expect.stringMatching(/примерно в 12:\d\d \(по расписанию 11:20\), ринг 1/),
+  ]);
+});

@@ -2,12 +2,13 @@ import type { Bout } from '../schemas/public';
 import type { Translate } from '../texts/translator';
 import { resolveBracket } from '../tournament/bracket';
 import type { CategoryChange } from '../tournament/difference';
-import { sameValue } from '../tournament/records';
+import { sameValue, type WriteMoment } from '../tournament/records';
 import { runOf, type Run } from '../tournament/run';
 import { openBout } from '../tournament/standing';
 import type { TournamentView } from '../tournament/view';
 import { categoryName, fullName, placeName, stageName } from '../wording/boxing';
 import type { AlertDraft } from './draft';
+import { driftOf, expectedBout } from './timed';
 import { boutText, placingText, sentence } from './wording';
 
 interface Announcement {
@@ -33,10 +34,12 @@ function announcementOf(view: TournamentView, change: CategoryChange): Announcem
   return { headline: 'newPair', boxerIds: repaired };
 }
 
-function nextStepText(t: Translate, run: Run): string {
+function nextStepText(t: Translate, run: Run, now: number): string {
   const bout = openBout(run);
   if (bout) {
-    const when = bout.day === null ? '' : sentence(placingText(t, bout, true));
+    // On a ring that is far behind, the planned time alone may have passed already.
+    const expected = expectedBout(run.view, bout, now);
+    const when = bout.day === null ? '' : sentence(placingText(t, driftOf(expected) ? expected : bout, true));
     return boutText(t, bout, run.boxerId, stageName(t, bout.stage), when);
   }
   const state = run.alone ? 'no_opponent' : run.path.at(-1)?.kind === 'bye' ? 'bye' : 'awaiting_pairs';
@@ -45,7 +48,11 @@ function nextStepText(t: Translate, run: Run): string {
 }
 
 /** The bracket alerts of one write to a category, for the followers of those still in it. */
-export function bracketNews(view: TournamentView, change: CategoryChange, revision: number): AlertDraft[] {
+export function bracketNews(
+  view: TournamentView,
+  change: CategoryChange,
+  { revision, now }: WriteMoment,
+): AlertDraft[] {
   const { categoryId, drawAfter } = change;
   if (drawAfter.length === 0) return [];
   const { headline, boxerIds } = announcementOf(view, change);
@@ -68,6 +75,6 @@ export function bracketNews(view: TournamentView, change: CategoryChange, revisi
       boutId: null,
       news,
       text: (t) =>
-        `${t(`alerts.${headline}`, { category: categoryName(t, view.category(categoryId)) })} ${nextStepText(t, run)}`,
+        `${t(`alerts.${headline}`, { category: categoryName(t, view.category(categoryId)) })} ${nextStepText(t, run, now)}`,
     }));
 }

@@ -2,7 +2,7 @@ import type { Bout } from '../schemas/public';
 import type { Translate } from '../texts/translator';
 import { hallDay, MINUTE } from '../time';
 import { compareKnown, isOver } from '../tournament/bouts';
-import { allBouts } from '../tournament/records';
+import { allBouts, type BoutRecord } from '../tournament/records';
 import { expectedStart } from '../tournament/standing';
 import type { TournamentView } from '../tournament/view';
 import { DRIFT_MINUTES, LEAD_MINUTES } from '../vocabulary';
@@ -27,12 +27,21 @@ export function ringAlertAt(
   return bout.plannedAt === null ? null : Date.parse(bout.plannedAt) - leadMinutes * MINUTE;
 }
 
+export function expectedBout(view: TournamentView, bout: Bout, now: number): ExpectedBout {
+  return { ...bout, estimatedAt: view.outlook(bout, now).estimatedAt };
+}
+
+/** Which way the expected start has left the plan, if by enough to tell. */
+export function driftOf(bout: ExpectedBout): 'late' | 'early' | null {
+  const lateBy = bout.plannedAt === null ? 0 : expectedStart(bout)! - Date.parse(bout.plannedAt);
+  return Math.abs(lateBy) < DRIFT_MINUTES * MINUTE ? null : lateBy > 0 ? 'late' : 'early';
+}
+
 /** A bout that was moved after its ring alert may be on time again; its drift alert is then a plain reminder. */
 function driftText(t: Translate, bout: ExpectedBout, boxerId: string, now: number): string {
   const start = startText(t, bout, now);
-  const lateBy = bout.plannedAt === null ? 0 : expectedStart(bout)! - Date.parse(bout.plannedAt);
-  const drifted = Math.abs(lateBy) >= DRIFT_MINUTES * MINUTE;
-  const news = drifted ? t(lateBy > 0 ? 'alerts.late' : 'alerts.early', { start }) : start;
+  const drift = driftOf(bout);
+  const news = drift ? t(`alerts.${drift}`, { start }) : start;
   return boutText(t, bout, boxerId, news, sentence(ringAndNumber(t, bout)));
 }
 
@@ -59,18 +68,21 @@ function draftsOf(bout: ExpectedBout, slotId: string, boxerId: string, now: numb
  * The ring and drift alerts that may be due to somebody now, sorted by key. They follow from the tournament's
  * state and not from an event, so asking again after a restart or a new follow misses nothing.
  */
-export function timedAlerts(view: TournamentView, now: number): AlertDraft[] {
+export function timedAlerts(
+  view: TournamentView,
+  now: number,
+  among: BoutRecord[] = allBouts(view.state),
+): AlertDraft[] {
   const { status, utcOffset } = view.state.tournament;
   if (status === 'finished') return [];
   const horizon = now + LEAD_MINUTES.max * MINUTE;
   const [today, lastDay] = [hallDay(now, utcOffset), hallDay(horizon, utcOffset)];
 
-  return allBouts(view.state)
+  return among
     .filter((record) => record.public && !isOver(record) && (record.day ?? today) >= today)
     .filter(({ status, day }) => status !== 'scheduled' || (day !== null && day <= lastDay))
     .flatMap((record) => {
-      const shown = view.present(record);
-      const bout = { ...shown, estimatedAt: view.outlook(shown, now).estimatedAt };
+      const bout = expectedBout(view, view.present(record), now);
       return [bout.redBoxerId, bout.blueBoxerId]
         .filter((boxerId) => bout.status === 'called' || !view.participants().get(boxerId)!.withdrawn)
         .flatMap((boxerId) => draftsOf(bout, record.slotId, boxerId, now));

@@ -8,7 +8,6 @@ import { fullDate, timeLeftText } from '../wording/dates';
 import { capitalized } from '../wording/phrases';
 
 export type ExpectedBout = Bout & Pick<NextBout, 'estimatedAt'>;
-export type Placing = Pick<Bout, 'day' | 'ring' | 'plannedAt'>;
 
 export function commas(...parts: (string | null | undefined | false)[]): string {
   return parts.filter(Boolean).join(', ');
@@ -29,11 +28,22 @@ export function boutText(t: Translate, bout: Bout, boxerId: string, news: string
     .join(' ');
 }
 
+/** "примерно в 10:55 (по расписанию 10:40)" */
+function expectedText(t: Translate, { estimatedAt, plannedAt }: ExpectedBout): string {
+  const [estimated, planned] = [estimatedAt, plannedAt].map((at) => at && clockOf(at));
+  const expected = estimated ? t('alerts.around', { time: estimated }) : t('alerts.at', { time: planned! });
+  return estimated && planned && estimated !== planned
+    ? t('alerts.planned', { expected, time: planned })
+    : expected;
+}
+
 /** "13 марта 2027, 10:40, ринг 2". A text outlives the day it was sent on, so it never says "tomorrow". */
-export function placingText(t: Translate, { day, ring, plannedAt }: Placing, withDay: boolean): string {
+export function placingText(t: Translate, bout: Bout | ExpectedBout, withDay: boolean): string {
+  const { day, ring, plannedAt } = bout;
+  const planned = plannedAt === null ? t('alerts.noTime') : clockOf(plannedAt);
   return commas(
     withDay && day !== null && fullDate(t, day),
-    plannedAt === null ? t('alerts.noTime') : clockOf(plannedAt),
+    'estimatedAt' in bout ? expectedText(t, bout) : planned,
     ring !== null && t('boxing.ring', { ring }),
   );
 }
@@ -42,13 +52,7 @@ export function placingText(t: Translate, { day, ring, plannedAt }: Placing, wit
 export function startText(t: Translate, bout: ExpectedBout, now: number): string {
   const left = (expectedStart(bout) ?? now) - now;
   if (left < MINUTE / 2) return t('alerts.startsNow');
-  const [estimated, planned] = [bout.estimatedAt, bout.plannedAt].map((at) => at && clockOf(at));
-  const expected = estimated ? t('alerts.around', { time: estimated }) : t('alerts.at', { time: planned! });
-  const differs = estimated && planned && estimated !== planned;
-  return commas(
-    t('alerts.startsIn', { timeLeft: timeLeftText(t, left) }),
-    differs ? t('alerts.planned', { expected, time: planned }) : expected,
-  );
+  return commas(t('alerts.startsIn', { timeLeft: timeLeftText(t, left) }), expectedText(t, bout));
 }
 
 /** The ring alert as it reads at the instant `now`. The phone's own reminders use it too. */
