@@ -126,7 +126,7 @@ test('acceptance check 8: a weight of 300 kg shows an error and saves nothing', 
   expect(await user.ok.get('/entries')).toEqual({ entries: [] });
 });
 
-test("the browser's Back asks before typed text is lost", async ({ site, open }) => {
+test("the browser's Back and Reload ask before typed text is lost", async ({ site, open }) => {
   await site.publish(upcomingTournament('u'));
   const page = await open('/coach', { user: await signInCoach(site) });
   await press(page, 'Добавить боксёра');
@@ -134,5 +134,9 @@ test("the browser's Back asks before typed text is lost", async ({ site, open })
   await page.evaluate('history.back()');
   await seeText(page, 'Выйти без сохранения?');
   await press(page, 'Отмена');
+  const asked = page.waitForEvent('dialog');
+  await page.evaluate('setTimeout(() => location.reload())');
+  expect((await asked).type()).toBe('beforeunload');
+  await (await asked).dismiss();
   expect(await page.getByRole('textbox', { name: 'Фамилия' }).inputValue()).toBe('Серікова');
 });

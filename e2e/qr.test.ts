@@ -29,7 +29,7 @@ test('acceptance check 12: the QR code opens a read-only web card on a device wi
   expect(await stranger.getByRole('main').innerText()).toMatch(/10:00.*Ринг 1 · пара №1.*Ким Артём/s);
   expect(await stranger.locator('button, input, form, script').count()).toBe(0);
   await stranger.getByRole('link', { name: 'Қазақша' }).click();
-  await seeText(stranger, '1-ринг · №1 жұп');
+  await seeText(stranger, '1\u2011ринг · №1 жұп');
   await stranger.close();
 });
 

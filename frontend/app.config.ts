@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
 import { dark, light } from './components/theme/colours.json';
 
 /** A phone build reads these settings; docs/phones.md explains them. The web build needs none. */
@@ -66,4 +67,8 @@ const config: ExpoConfig = {
   extra: { backendUrl: backendUrl?.origin },
 };
 
-export default config;
+/** expo-notifications asks for remote push, which the app does not use and a free Apple account cannot sign. */
+export default withEntitlementsPlist(config, (ios) => {
+  delete ios.modResults['aps-environment'];
+  return ios;
+});

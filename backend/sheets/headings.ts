@@ -30,9 +30,8 @@ const HEADINGS = {
 };
 
 export type SheetKind = keyof typeof HEADINGS;
-export type Field<Kind extends SheetKind> = keyof (typeof HEADINGS)[Kind] & string;
 
-export const SHEET_KINDS = Object.keys(HEADINGS) as SheetKind[];
+const SHEET_KINDS = Object.keys(HEADINGS) as SheetKind[];
 
 /** Text as it is compared: without case, spaces, punctuation or the difference between қ and к. */
 export function keyOf(text: string): string {
@@ -58,7 +57,7 @@ const FIELDS = Object.fromEntries(
 const BARE_NUMBER = ['№', 'N', 'No', 'Номер', 'Нөмірі'].map(keyOf);
 
 /** The field of each cell, if the row were a header. A bare "№" is the number unless another column says that it is. */
-export function fieldsOf(kind: SheetKind, row: string[]): (string | undefined)[] {
+function fieldsOf(kind: SheetKind, row: string[]): (string | undefined)[] {
   const keys = row.map(headingKey);
   const fields = keys.map((key) => FIELDS[kind]!.get(key));
   if (fields.includes('number')) return fields;

@@ -32,7 +32,7 @@ test("each user is alerted at their own lead time, in their language, from their
   const late = await follower(site, ['b1'], { leadMinutes: 5 });
   await pass(site, '09:10', '10:34');
   expect(await textsOf(early)).toEqual([
-    'Ким Артём: жекпе-жекке 1 сағ 30 мин қалды, басталуы 10:40. 2-ринг · №47 жұп. Қарсыласы: Қасымов Әли.',
+    'Ким Артём: жекпе-жекке 1 сағ 30 мин қалды, басталуы 10:40. 2\u2011ринг · №47 жұп. Қарсыласы: Қасымов Әли.',
   ]);
   expect(await typesOf(late)).toEqual([]);
   await pass(site, '10:35');

@@ -147,4 +147,3 @@ export type StoredDocument = z.infer<typeof storedDocumentSchema>;
 export type DocumentReport = z.infer<typeof documentReportSchema>;
 export type ListedBout = z.infer<typeof listedBoutFields>;
 export type BoutPatch = z.infer<typeof boutPatchSchema>;
-export type OrganizerBout = z.infer<typeof organizerBoutSchema>;

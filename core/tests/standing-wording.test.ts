@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { clashesOf, mostUrgentFirst } from '../following/urgency';
 import { translator } from '../texts/translator';
 import { HOUR } from '../time';
-import { countdownText, ownTimeText, startLine } from '../wording/standing';
+import { countdownText, ownTimeText, standingHint, startLine } from '../wording/standing';
 import { at, FIRST_DAY } from './support/tournaments';
 
 const t = translator('ru');
@@ -62,4 +62,10 @@ test('only close bouts in different rings clash', () => {
     aBoxer('d', 'scheduled', aBout('11:05')),
   ];
   expect([...clashesOf(boxers, now).keys()]).toEqual(['a', 'b']);
+});
+
+test('a beaten semifinalist hears of the bronze before the final is boxed', () => {
+  const hintAfter = (stage: number) => standingHint(t, { state: 'out', lastBout: { stage } } as never);
+  expect(hintAfter(1)).toContain('бронза');
+  expect(hintAfter(2)).toBe('На этом турнире боёв больше не будет.');
 });

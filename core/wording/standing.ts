@@ -114,8 +114,11 @@ export function decidingBout({ state, lastBout, tournament }: Standing): Bout | 
 }
 
 /** What a state without a next bout means, as a sentence. */
-export function standingHint(t: Translate, { state }: Standing): string | null {
+export function standingHint(t: Translate, { state, lastBout }: Standing): string | null {
   switch (state) {
+    // Medals show only once the final is over, though a semifinalist's is already sure.
+    case 'out':
+      return t(lastBout?.stage === 1 ? 'following.hint.bronze' : 'following.hint.out');
     case 'time_not_set':
     case 'scheduled':
     case 'delayed':

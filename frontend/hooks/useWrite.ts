@@ -1,7 +1,6 @@
-import { Refusal } from '@boxing/core/refusal';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { failureText, fieldText } from '../services/failureText';
+import { failureText } from '../services/failureText';
 import { NoAnswer, refusalCode } from '../services/http';
 import { keys } from '../services/keys';
 import { queryClient } from '../services/queryClient';
@@ -21,9 +20,6 @@ export interface Write<Input> {
   run: (input: Input) => Promise<boolean>;
   pending: boolean;
   error: Error | null;
-  /** The last refusal's problems by dotted path, in the user's words. */
-  fieldErrors: Partial<Record<string, string>>;
-  reset: () => void;
 }
 
 /** A change on the server. While offline it sends nothing and says so, and no failure passes unseen. */
@@ -32,7 +28,7 @@ export function useWrite<Input = void, Output = unknown>(
   { onSuccess, onError, queue }: WriteOptions<Input, Output> = {},
 ): Write<Input> {
   const { t } = useTranslation();
-  const { mutateAsync, isPending, error, reset } = useMutation<Output, Error, Input>({
+  const { mutateAsync, isPending, error } = useMutation<Output, Error, Input>({
     ...(queue && { mutationKey: [queue], scope: { id: queue } }),
     mutationFn: (input) =>
       useConnection.getState().offline ? Promise.reject(new NoAnswer(false)) : send(input),
@@ -44,7 +40,6 @@ export function useWrite<Input = void, Output = unknown>(
       if (onError?.(failure, input) !== true) showToast({ text: failureText(t, failure), tone: 'error' });
     },
   });
-  const problems = Object.entries((error instanceof Refusal && error.body.fields) || {});
   return {
     run: (input) =>
       mutateAsync(input).then(
@@ -53,7 +48,5 @@ export function useWrite<Input = void, Output = unknown>(
       ),
     pending: isPending,
     error,
-    fieldErrors: Object.fromEntries(problems.map(([path, problem]) => [path, fieldText(t, problem)])),
-    reset,
   };
 }

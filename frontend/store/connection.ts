@@ -13,7 +13,3 @@ export const useConnection = create<Connection>(() => ({ offline: false, live: f
 export function useOffline(): boolean {
   return useConnection((connection) => connection.offline);
 }
-
-export function useIsLive(): boolean {
-  return useConnection((connection) => connection.live);
-}

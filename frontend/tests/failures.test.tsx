@@ -1,9 +1,11 @@
 import { invalidFields, Refusal } from '@boxing/core/refusal';
 import { useQuery } from '@tanstack/react-query';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { FormProvider, useForm } from 'react-hook-form';
+import { FormText, markRefusedFields } from '../components/coach/FormFields';
 import { CrashGuard } from '../components/frame/CrashGuard';
 import { Loaded } from '../components/frame/Loaded';
-import { Button, FieldError, PageScreen, Text } from '../components/kit';
+import { Button, PageScreen, Text } from '../components/kit';
 import { queries } from '../hooks/queries';
 import { useServerNow } from '../hooks/useServerNow';
 import { useWrite } from '../hooks/useWrite';
@@ -18,15 +20,20 @@ const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
 
 function Page() {
   const card = useQuery(queries.boxer('b1'));
-  const write = useWrite(() => http.post('/entries', {}));
+  const form = useForm();
+  const write = useWrite(() => http.post('/entries', {}), {
+    onError: (error) => markRefusedFields(error, form.setError),
+  });
   return (
     <PageScreen title="Page">
       <Loaded query={card}>{({ surname }) => <Text>{surname}</Text>}</Loaded>
       <Button title="Reload" onPress={() => card.refetch()} />
       <Button writes title="Send" onPress={() => write.run()} />
       <Button title="Unguarded" onPress={() => write.run()} />
-      <FieldError text={write.fieldErrors['athletes.0.declaredWeightKg']} />
-      <FieldError text={write.fieldErrors.tournamentId} />
+      <FormProvider {...form}>
+        <FormText name="athletes.0.declaredWeightKg" label="Weight" />
+        <FormText name="tournamentId" label="Tournament" />
+      </FormProvider>
     </PageScreen>
   );
 }

@@ -5,7 +5,7 @@ import { Text } from '../components/kit';
 import { queries } from '../hooks/queries';
 import { useLiveTournaments } from '../hooks/useLive';
 import { queryClient } from '../services/queryClient';
-import { useIsLive } from '../store/connection';
+import { useConnection } from '../store/connection';
 import { aBout, aMe, backend, pass, renderPart } from './support';
 
 const SCHEDULE = 'GET /api/tournaments/t1/schedule';
@@ -27,7 +27,7 @@ function Schedule() {
   return (
     <>
       <Text>{data?.bouts.map(({ status }) => status).join()}</Text>
-      <Text>{useIsLive() ? 'live' : 'not live'}</Text>
+      <Text>{useConnection(({ live }) => live) ? 'live' : 'not live'}</Text>
     </>
   );
 }

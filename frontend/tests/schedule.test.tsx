@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { aBout, aBoxerRow, aMe, aNextBout, aStanding, aTournament, backend, renderApp } from './support';
 
 const mockDrawn = [];
@@ -37,4 +37,22 @@ test('of 400 bouts only those on screen are drawn, and one changed bout redraws 
   await screen.findByText('На ринге');
   await followsRead(readings + 1);
   expect(mockDrawn).toEqual(['x3']);
+});
+
+test('a day opens at the last results, keeps its rows as bouts end, and shows the earlier ones on request', async () => {
+  const finished = { status: 'finished', winnerId: aBout().redBoxerId, resultType: 'points' };
+  const bouts = Array.from({ length: 8 }, (_, index) =>
+    aBout({ id: `x${index}`, number: index + 1, ...(index < 6 && finished) }),
+  );
+  backend.on('GET /api/tournaments/t1', { ...aTournament(), currentRound: 1, days: ['2027-03-12'] });
+  backend.on('GET /api/tournaments/t1/schedule', { bouts });
+  await renderApp({ path: '/tournaments/t1?tab=schedule' });
+  await screen.findByText(/пара №5/);
+  expect(screen.queryByText(/пара №4/)).toBeNull();
+
+  await backend.emit({ type: 'bout', id: 'x6', bout: { ...bouts[6], ...finished, version: 2 } });
+  await waitFor(() => expect(screen.getAllByText('Завершён')).toHaveLength(3));
+  await fireEvent.press(screen.getByText('Показать прошедшие: 4'));
+  await screen.findByText(/пара №1/);
+  expect(screen.queryByText(/Показать прошедшие/)).toBeNull();
 });

@@ -226,6 +226,14 @@ describe('before typing', () => {
     expect(screen.queryByText('Касым')).toBeNull();
   });
 
+  test('a search that led to a follow is kept too', async () => {
+    backend.on(SEARCH, page([ali]));
+    await renderApp({ path: '/search?q=Касым' });
+    await press('Следить: Қасымов Әли');
+    await restartApp('/search');
+    expect(await screen.findByText('Касым')).toBeOnTheScreen();
+  });
+
   test('followed boxers are listed', async () => {
     backend.on('GET /api/follows', { follows: [ali] });
     await renderApp({ path: '/search', me: aMe() });

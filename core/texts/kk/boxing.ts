@@ -1,13 +1,14 @@
 import type { KazakhTexts } from '../shape';
 
 export const boxing: KazakhTexts['boxing'] = {
-  ring: '{{ring}}-ринг',
+  // A hyphen that does not break, or a line would end in "2-".
+  ring: '{{ring}}\u2011ринг',
   boutNumber: '№{{number}} жұп',
   bouts_one: '{{count}} жекпе-жек',
   bouts_other: '{{count}} жекпе-жек',
   boxers_one: '{{count}} боксшы',
   boxers_other: '{{count}} боксшы',
-  birthYear: '{{year}} ж. т.',
+  birthYear: '{{year}}\u00a0ж.\u00a0т.',
   kg: '{{value}} келі',
   cm: '{{value}} см',
   upToKg: '{{value}} келіге дейін',
@@ -25,7 +26,7 @@ export const boxing: KazakhTexts['boxing'] = {
   place: '{{place}}-орын',
   tournamentStatus: { upcoming: 'Жақында', ongoing: 'Өтіп жатыр', finished: 'Аяқталды' },
   boutStatus: {
-    scheduled: 'Кесте бойынша',
+    scheduled: 'Күтілуде',
     preparing: 'Дайындалуда',
     called: 'Рингте',
     finished: 'Аяқталды',

@@ -21,6 +21,7 @@ export const tournament: KazakhTexts['tournament'] = {
   days: 'Күн',
   rings: 'Ринг',
   allRings: 'Барлық ринг',
+  showEarlier: 'Өткендерін көрсету: {{number}}',
   noSchedule: 'Кесте әзірге жоқ',
   noScheduleHint: 'Ұйымдастырушы белгілеген бойда жекпе-жектер осында шығады.',
   awaiting: 'Күтуде',

@@ -9,7 +9,7 @@ export const boxing = {
   boxers_few: '{{count}} боксёра',
   boxers_many: '{{count}} боксёров',
   boxers_other: '{{count}} боксёра',
-  birthYear: '{{year}} г. р.',
+  birthYear: '{{year}}\u00a0г.\u00a0р.',
   kg: '{{value}} кг',
   cm: '{{value}} см',
   upToKg: 'до {{value}} кг',
@@ -27,7 +27,7 @@ export const boxing = {
   place: '{{place}} место',
   tournamentStatus: { upcoming: 'Скоро', ongoing: 'Идёт', finished: 'Завершён' },
   boutStatus: {
-    scheduled: 'По расписанию',
+    scheduled: 'Ожидается',
     preparing: 'Готовятся',
     called: 'На ринге',
     finished: 'Завершён',

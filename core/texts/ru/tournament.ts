@@ -19,6 +19,7 @@ export const tournament = {
   days: 'День',
   rings: 'Ринг',
   allRings: 'Все ринги',
+  showEarlier: 'Показать прошедшие: {{number}}',
   noSchedule: 'Расписания пока нет',
   noScheduleHint: 'Бои появятся здесь, как только организатор их распределит.',
   awaiting: 'Ожидает',

@@ -15,7 +15,9 @@ import { useLiveSearch } from '../../hooks/search';
 import { rememberSearch } from '../../store/recentSearches';
 import { useParams, useStack } from '../routes';
 
-const followButton = (boxer: BoxerRow): ReactNode => <FollowButton compact boxer={boxer} />;
+const followButton = (boxer: BoxerRow, foundBy: string): ReactNode => (
+  <FollowButton compact boxer={boxer} onFollow={() => rememberSearch(foundBy)} />
+);
 
 export function SearchScreen(): ReactNode {
   const { t } = useTranslation();

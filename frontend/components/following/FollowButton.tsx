@@ -6,15 +6,25 @@ import { useFollowToggle } from '../../hooks/follows';
 import { useOffline } from '../../store/connection';
 import { Button, IconButton } from '../kit';
 
-export function FollowButton({ boxer, compact }: { boxer: BoxerRow; compact?: boolean }): ReactNode {
+interface FollowButtonProps {
+  boxer: BoxerRow;
+  compact?: boolean;
+  onFollow?: () => void;
+}
+
+export function FollowButton({ boxer, compact, onFollow }: FollowButtonProps): ReactNode {
   const { t } = useTranslation();
   const offline = useOffline();
   const { followed, toggle } = useFollowToggle(boxer);
   const name = fullName(boxer);
   const label = t(followed ? 'following.unfollowNamed' : 'following.followNamed', { name });
   const icon = followed ? 'favorite' : 'favorite-border';
+  function press(): void {
+    if (!followed) onFollow?.();
+    toggle();
+  }
   return compact ? (
-    <IconButton haptic icon={icon} label={label} active={followed} disabled={offline} onPress={toggle} />
+    <IconButton haptic icon={icon} label={label} active={followed} disabled={offline} onPress={press} />
   ) : (
     <Button
       haptic
@@ -22,7 +32,7 @@ export function FollowButton({ boxer, compact }: { boxer: BoxerRow; compact?: bo
       icon={icon}
       variant={followed ? 'tinted' : 'primary'}
       title={t(followed ? 'following.followed' : 'following.follow')}
-      onPress={toggle}
+      onPress={press}
     />
   );
 }

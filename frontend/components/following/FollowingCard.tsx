@@ -7,11 +7,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStack } from '../../app/routes';
 import type { Freshness } from '../../hooks/useFreshness';
-import { Avatar, Card, Icon, Text, Touch } from '../kit';
+import { Avatar, Card, Icon, Text, Touch, useNarrow } from '../kit';
 import { useLook } from '../theme';
 import { StandingBody } from './StandingBody';
 import { StatusPills } from './StatusPills';
-import { useNarrow } from './useNarrow';
 
 interface FollowingCardProps {
   boxer: BoxerRow;

@@ -5,10 +5,9 @@ import { estimatedClock, hallDayName } from '@boxing/core/wording/standing';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Text } from '../kit';
+import { Text, useNarrow } from '../kit';
 import { useLook } from '../theme';
 import type { AwaitedBoutProps } from './QueueLines';
-import { useNarrow } from './useNarrow';
 
 interface FigureProps {
   over: string;

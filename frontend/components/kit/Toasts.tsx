@@ -9,6 +9,7 @@ import { Button, IconButton } from './Button';
 import { IconTile } from './Icon';
 import { Rise } from './motion';
 import { Text } from './Text';
+import { useNarrow } from './useNarrow';
 
 const SHOWN_MS = { plain: 4_000, withAction: 8_000 };
 const ICONS = { green: 'check-circle', amber: 'info', error: 'error' } as const;
@@ -30,6 +31,7 @@ export function Toasts(): ReactNode {
   const { t } = useTranslation();
   const { tw } = useLook();
   const { top } = useSafeAreaInsets();
+  const narrow = useNarrow();
   const onTop = useIsTopPlace();
   const toast = useToast((state) => (onTop ? state.toast : null));
 
@@ -50,23 +52,33 @@ export function Toasts(): ReactNode {
         distance={-16}
         style={tw`column floating max-w-120 flex-row items-center gap-3 rounded-2xl border border-line bg-raised py-2 pl-3 pr-1`}
       >
-        <IconTile name={icon ?? ICONS[tone]} tone={tone} size={36} />
-        <Text variant="label" style={tw`flex-1`}>
-          {text}
-        </Text>
-        {action ? (
-          <Button
-            small
-            variant="plain"
-            title={action.title}
-            onPress={() => {
-              hideToast();
-              action.onPress();
-            }}
-          />
-        ) : (
-          <IconButton bare icon="close" color="quiet" label={t('common.close')} onPress={hideToast} />
-        )}
+        {!(narrow && action) && <IconTile name={icon ?? ICONS[tone]} tone={tone} size={36} />}
+        {/* The action stands beside a short text, and under a long one. */}
+        <View style={tw`flex-1 flex-row flex-wrap items-center justify-between gap-x-3`}>
+          <Text variant="label" style={tw`shrink`}>
+            {text}
+          </Text>
+          {action && (
+            <Button
+              small
+              variant="plain"
+              title={action.title}
+              style={tw`-mb-2 -mt-1 px-0`}
+              onPress={() => {
+                hideToast();
+                action.onPress();
+              }}
+            />
+          )}
+        </View>
+        <IconButton
+          bare
+          icon="close"
+          color="quiet"
+          label={t('common.close')}
+          onPress={hideToast}
+          style={tw`-ml-3`}
+        />
       </Rise>
     </View>
   );

@@ -33,15 +33,24 @@ interface RingHeadingProps {
   tournamentId: string;
   ring: number;
   boutCount: number;
+  /** How many of them are long over and left out. */
+  foldedCount: number;
+  onUnfold: () => void;
 }
 
-export function RingHeading({ tournamentId, ring, boutCount }: RingHeadingProps): ReactNode {
+export function RingHeading({
+  tournamentId,
+  ring,
+  boutCount,
+  foldedCount,
+  onUnfold,
+}: RingHeadingProps): ReactNode {
   const { t } = useTranslation();
   const { tw } = useLook();
   const stack = useStack();
   return (
-    <View style={tw`flex-row items-center gap-3 pl-1 pt-1`}>
-      <View style={tw`flex-1`}>
+    <View style={tw`flex-row flex-wrap items-center gap-x-3 gap-y-2.5 pt-1`}>
+      <View style={tw`flex-1 pl-1`}>
         <Text role="heading" aria-level={2} variant="h3">
           {capitalized(t('boxing.ring', { ring }))}
         </Text>
@@ -57,6 +66,16 @@ export function RingHeading({ tournamentId, ring, boutCount }: RingHeadingProps)
         label={t('board.ofRing', { ring })}
         onPress={() => stack.push('Board', { tournamentId, ring })}
       />
+      {foldedCount > 0 && (
+        <Button
+          small
+          variant="secondary"
+          icon="history"
+          title={t('tournament.showEarlier', { number: foldedCount })}
+          style={tw`w-full`}
+          onPress={onUnfold}
+        />
+      )}
     </View>
   );
 }

@@ -11,6 +11,7 @@ import { List } from '../kit/List';
 import { useLook } from '../theme';
 import { DayPicker, RingPicker, ringsOf } from './Pickers';
 import { RingHeading, ScheduleRow } from './Rows';
+import { useFolded } from './useFolded';
 
 /** A ring's number stands before its bouts, as their heading. */
 type Item = Bout | number;
@@ -25,16 +26,20 @@ export function Schedule({ tournament }: { tournament: TournamentDetail }): Reac
   const day = days.find((one) => one === chosenDay) ?? days.find((one) => one >= today) ?? days.at(-1);
   // All rings come in one reply, so that switching between them needs no signal.
   const query = useQuery({ ...queries.schedule(id, { day }), enabled: day !== undefined });
+  const bouts = query.data?.bouts;
+  const { isFolded, unfold } = useFolded(day, bouts);
   if (day === undefined)
     return (
       <EmptyNote icon="event-note" title={t('tournament.noSchedule')} text={t('tournament.noScheduleHint')} />
     );
 
-  const bouts = query.data?.bouts;
   const boutsOn = (one: number): Bout[] => bouts?.filter((bout) => bout.ring === one) ?? [];
   const items: Item[] = bouts
     ? [
-        ...(ring ? [ring] : ringsOf(tournament)).flatMap((one) => [one, ...boutsOn(one)]),
+        ...(ring ? [ring] : ringsOf(tournament)).flatMap((one) => [
+          one,
+          ...boutsOn(one).filter((bout) => !isFolded(bout)),
+        ]),
         ...bouts.filter((bout) => ring === null && bout.ring === null),
       ]
     : [];
@@ -46,7 +51,13 @@ export function Schedule({ tournament }: { tournament: TournamentDetail }): Reac
       getItemType={(item) => typeof item}
       renderItem={({ item }) =>
         typeof item === 'number' ? (
-          <RingHeading tournamentId={id} ring={item} boutCount={boutsOn(item).length} />
+          <RingHeading
+            tournamentId={id}
+            ring={item}
+            boutCount={boutsOn(item).length}
+            foldedCount={boutsOn(item).filter(isFolded).length}
+            onUnfold={() => unfold(boutsOn(item))}
+          />
         ) : (
           <ScheduleRow bout={item} />
         )

@@ -9,10 +9,10 @@ import { List } from '../kit/List';
 import { useLook } from '../theme';
 import { FoundBoxer } from './FoundBoxer';
 
+/** Both also get the query that found the boxer. */
 export interface RowActions {
   /** The button at each row's end, 44 wide. */
-  action: (boxer: BoxerRow) => ReactNode;
-  /** Also gets the query that found the boxer. */
+  action: (boxer: BoxerRow, query: string) => ReactNode;
   onOpen?: (boxer: BoxerRow, query: string) => void;
 }
 
@@ -61,7 +61,7 @@ export function FoundRows({
             boxer={boxer}
             query={index < matches.length ? query : ''}
             saved={Boolean(savedTournaments)}
-            action={action(boxer)}
+            action={action(boxer, query)}
             onOpen={onOpen && (() => onOpen(boxer, query))}
           />
         </View>
