@@ -12,6 +12,11 @@ function project(platform) {
       ...preset.transform,
       '\\.[jt]sx?$': [transformer, { caller: { ...caller, supportsReactCompiler: true } }],
     },
+    // The source, as Metro takes it: in the compiled copy Babel cannot find the gesture's worklets.
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      '^(react-native-gesture-handler)/(ReanimatedSwipeable)$': '$1/src/components/$2',
+    },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED})`],
     setupFilesAfterEnv: ['<rootDir>/tests/support/mocks.ts', '<rootDir>/tests/support/reset.ts'],
   };
