@@ -28,6 +28,8 @@ interface Source {
 
 export type Found = Source & Omit<SearchResult, 'nextOffset'>;
 
+const NOBODY: SearchResult = { matches: [], similar: [], total: 0, hidden: 0, nextOffset: null };
+
 function joinPages({ pages }: InfiniteData<Source & SearchResult>): Found {
   // A boxer added between two pages shifts the list, which would repeat a row.
   const seen = new Set<string>();
@@ -39,13 +41,17 @@ function joinPages({ pages }: InfiniteData<Source & SearchResult>): Found {
   };
 }
 
-/** Each query has its own key, so a late reply cannot replace a newer one. Offline, the phone's cache answers. */
+/**
+ * Each query has its own key, so a late reply cannot replace a newer one. Offline, the phone's cache answers.
+ * The empty query finds nobody without asking, which keeps the last rows from coming back with the next word.
+ */
 export function useSearch(query: string, tournamentId?: string): UseInfiniteQueryResult<Found> {
   const offline = useOffline();
   const focused = useIsFocused();
   return useInfiniteQuery({
     queryKey: keys.search(query, tournamentId, offline),
     queryFn: async ({ pageParam: offset, signal }): Promise<Source & SearchResult> => {
+      if (query === '') return { ...NOBODY, query, tournamentId };
       const saved = offline ? savedBoxers() : undefined;
       const page =
         saved?.search(query, tournamentId, offset, serverTime()) ??

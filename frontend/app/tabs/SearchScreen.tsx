@@ -1,5 +1,4 @@
 import type { BoxerRow } from '@boxing/core/schemas/public';
-import { isSearchable } from '@boxing/core/search/words';
 import { QUERY_LENGTH } from '@boxing/core/vocabulary';
 import { CommonActions } from '@react-navigation/native';
 import { useDeferredValue, useEffect, useRef, useState, type ReactNode } from 'react';
@@ -11,6 +10,7 @@ import { BeforeTyping } from '../../components/search/BeforeTyping';
 import { SearchResults } from '../../components/search/SearchResults';
 import { SurnameField } from '../../components/search/SurnameField';
 import { FilterButton, FilterChip } from '../../components/search/TournamentFilter';
+import { useFollows } from '../../hooks/follows';
 import { useLiveSearch } from '../../hooks/search';
 import { rememberSearch } from '../../store/recentSearches';
 import { useParams, useStack } from '../routes';
@@ -23,6 +23,7 @@ export function SearchScreen(): ReactNode {
   const { t } = useTranslation();
   const stack = useStack();
   useLiveSearch();
+  const { boxers } = useFollows();
   const { tournamentId: preset, q: asked } = useParams<'Search'>();
   const [tournamentId, setTournamentId] = useState(preset);
   const [text, setText] = useState('');
@@ -43,8 +44,7 @@ export function SearchScreen(): ReactNode {
 
   const filter =
     tournamentId === undefined ? undefined : { tournamentId, onRemove: () => setTournamentId(undefined) };
-  const chip = filter && <FilterChip {...filter} />;
-  function open({ id }: BoxerRow, foundBy = ''): void {
+  function open({ id }: BoxerRow, foundBy: string): void {
     rememberSearch(foundBy);
     Keyboard.dismiss();
     stack.push('Boxer', { id });
@@ -66,11 +66,17 @@ export function SearchScreen(): ReactNode {
         />
       }
     >
-      {isSearchable(query) ? (
-        <SearchResults query={query} filter={filter} header={chip} action={followButton} onOpen={open} />
-      ) : (
-        <BeforeTyping tooShort={query !== ''} header={chip} onSearch={setText} onOpen={open} />
-      )}
+      <SearchResults
+        query={query}
+        idle={{
+          boxers,
+          header: <BeforeTyping tooShort={query !== ''} following={boxers.length > 0} onSearch={setText} />,
+        }}
+        filter={filter}
+        header={filter && <FilterChip {...filter} />}
+        action={followButton}
+        onOpen={open}
+      />
     </TabScreen>
   );
 }

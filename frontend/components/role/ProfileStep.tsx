@@ -1,5 +1,4 @@
 import type { BoxerRow } from '@boxing/core/schemas/public';
-import { isSearchable } from '@boxing/core/search/words';
 import { fullName } from '@boxing/core/wording/boxing';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,26 +18,28 @@ export function ProfileStep({ onBack }: { onBack: () => void }): ReactNode {
   return (
     <PageScreen
       title={t('coach.claim.title')}
-      scroll={!isSearchable(query)}
+      scroll={false}
       onBack={onBack}
       top={<SurnameField autoFocus field={field} value={query} onChange={setQuery} />}
     >
-      {isSearchable(query) ? (
-        <SearchResults
-          query={query}
-          onOpen={setBoxer}
-          action={(found) => (
-            <IconButton
-              active
-              icon="how-to-reg"
-              label={`${t('coach.claim.itsMe')}: ${fullName(found)}`}
-              onPress={() => setBoxer(found)}
-            />
-          )}
-        />
-      ) : (
-        <EmptyNote icon="person-search" title={t('coach.claim.find')} text={t('coach.claim.findHint')} />
-      )}
+      <SearchResults
+        query={query}
+        idle={{
+          boxers: [],
+          header: (
+            <EmptyNote icon="person-search" title={t('coach.claim.find')} text={t('coach.claim.findHint')} />
+          ),
+        }}
+        onOpen={setBoxer}
+        action={(found) => (
+          <IconButton
+            active
+            icon="how-to-reg"
+            label={`${t('coach.claim.itsMe')}: ${fullName(found)}`}
+            onPress={() => setBoxer(found)}
+          />
+        )}
+      />
     </PageScreen>
   );
 }

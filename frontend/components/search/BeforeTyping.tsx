@@ -1,22 +1,17 @@
-import type { BoxerRow } from '@boxing/core/schemas/public';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useFollows } from '../../hooks/follows';
 import { setRecentSearches, useRecentSearches } from '../../store/recentSearches';
 import { showToast } from '../../store/toast';
-import { FollowButton } from '../following/FollowButton';
-import { Button, Caption, Chip, EmptyNote, IconLine, Scroll } from '../kit';
-import { List } from '../kit/List';
+import { Button, Caption, Chip, EmptyNote, IconLine } from '../kit';
 import { useLook } from '../theme';
-import { FoundBoxer } from './FoundBoxer';
 
 interface BeforeTypingProps {
   /** Something is typed, but too little to search for. */
   tooShort: boolean;
-  header?: ReactNode;
+  /** Followed boxers are listed under it. */
+  following: boolean;
   onSearch: (query: string) => void;
-  onOpen: (boxer: BoxerRow) => void;
 }
 
 function RecentSearches({
@@ -59,38 +54,24 @@ function RecentSearches({
   );
 }
 
-/** Recent searches and followed boxers, or a first-time hint. */
-export function BeforeTyping({ tooShort, header, onSearch, onOpen }: BeforeTypingProps): ReactNode {
+/** Recent searches, then the caption of followed boxers or a first-time hint. */
+export function BeforeTyping({ tooShort, following, onSearch }: BeforeTypingProps): ReactNode {
   const { t } = useTranslation();
   const { tw } = useLook();
   const queries = useRecentSearches((recent) => recent.queries);
-  const { boxers } = useFollows();
-  const top = (
+  return (
     <View style={tw`gap-3`}>
-      {header}
       {tooShort && (
         <View role="status" style={tw`px-1`}>
           <IconLine icon="keyboard">{t('search.tooShort')}</IconLine>
         </View>
       )}
       {queries.length > 0 && <RecentSearches queries={queries} onSearch={onSearch} />}
-      {boxers.length > 0 ? (
+      {following ? (
         <Caption>{t('search.followed')}</Caption>
       ) : (
         <EmptyNote icon="person-search" title={t('search.startTitle')} text={t('search.startHint')} />
       )}
     </View>
-  );
-  if (boxers.length === 0) return <Scroll>{top}</Scroll>;
-  return (
-    <List
-      gap={10}
-      data={boxers}
-      keyExtractor={({ id }) => id}
-      ListHeaderComponent={top}
-      renderItem={({ item }) => (
-        <FoundBoxer boxer={item} action={<FollowButton compact boxer={item} />} onOpen={() => onOpen(item)} />
-      )}
-    />
   );
 }

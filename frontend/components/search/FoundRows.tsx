@@ -17,7 +17,7 @@ export interface RowActions {
 }
 
 interface FoundRowsProps extends RowActions {
-  found: Found;
+  found: Omit<Found, 'total' | 'hidden'>;
   header: ReactElement;
   footer: ReactElement | null;
   onEndReached?: () => void;
