@@ -16,14 +16,19 @@ interface Wish {
 /** Taps that the backend has not confirmed yet, the latest for each boxer. Screens show them over its list. */
 export const useWishes = create<{ wishes: Wish[]; sending: boolean }>(() => ({ wishes: [], sending: false }));
 
-async function send({ boxer, followed }: Wish): Promise<void> {
+/** Makes a write that is answered with the account's follows, and shows that list. */
+export async function changeFollows(write: () => Promise<unknown>): Promise<void> {
   const { token } = useAccount.getState();
-  const list = await (followed
-    ? http.post('/follows', { boxerId: boxer.id })
-    : http.delete(`/follows/${boxer.id}`));
+  const list = await write();
   // A read that left before this write would bring the old list back.
   await queryClient.cancelQueries({ queryKey: keys.follows });
   if (token === useAccount.getState().token) queryClient.setQueryData(keys.follows, list);
+}
+
+function send({ boxer, followed }: Wish): Promise<void> {
+  return changeFollows(() =>
+    followed ? http.post('/follows', { boxerId: boxer.id }) : http.delete(`/follows/${boxer.id}`),
+  );
 }
 
 /** One at a time, so that the backend ends where the last tap did. */

@@ -173,7 +173,7 @@ test('an entry is withdrawn after a question, and not once its tournament has be
 
 test("one tap follows all of the club's entrants", async () => {
   await openArea({ entrants: [aBoxerRow()] });
-  backend.on('POST /api/club/follows', { follows: [aBoxerRow()] });
+  backend.onFollow('POST /api/club/follows', [aBoxerRow()]);
   await press('Пары', 'tab');
   await press('Следить за всеми');
   expect(await screen.findByText('Вы следите за всеми')).toBeTruthy();

@@ -102,7 +102,7 @@ test('results: a row marks the match, tells namesakes apart and gives the next b
 
 test('a row is followed in place', async () => {
   backend.on(SEARCH, page([ali]));
-  backend.on('POST /api/follows', ali);
+  backend.onFollow('POST /api/follows', [ali]);
   await renderApp({ path: '/search?q=кас', me: aMe() });
   await press(/^(Следить|Подписаться).*Қасымов Әли/);
   await waitFor(() =>

@@ -8,9 +8,8 @@ import { clubQueries } from '../../hooks/club';
 import { useFollowedIds } from '../../hooks/follows';
 import { useFreshness } from '../../hooks/useFreshness';
 import { useWrite } from '../../hooks/useWrite';
+import { changeFollows } from '../../services/follows';
 import { http } from '../../services/http';
-import { keys } from '../../services/keys';
-import { queryClient } from '../../services/queryClient';
 import { FollowingCard } from '../following/FollowingCard';
 import { Loaded } from '../frame/Loaded';
 import { Button, EmptyNote, IconButton, Skeleton } from '../kit';
@@ -20,9 +19,7 @@ function FollowAll({ entrants }: { entrants: BoxerRow[] }): ReactNode {
   const { t } = useTranslation();
   const followed = useFollowedIds();
   const all = entrants.every(({ id }) => followed.has(id));
-  const { run, pending } = useWrite(() => http.post<unknown>('/club/follows'), {
-    onSuccess: (list) => queryClient.setQueryData(keys.follows, list),
-  });
+  const { run, pending } = useWrite(() => changeFollows(() => http.post('/club/follows')));
   return (
     <Button
       small

@@ -61,6 +61,13 @@ export const backend = {
   on(route: string, reply?: unknown) {
     replies.set(route, reply);
   },
+  /** Sets a write that makes these boxers the follows, for later reads too. */
+  onFollow(route: string, follows: unknown[]) {
+    backend.on(route, () => {
+      backend.on('GET /api/follows', { follows });
+      return { follows };
+    });
+  },
   calls: (route: string) => backend.requests.filter((request) => request.route === route),
   setClock(instant: string) {
     skew = Date.parse(instant) - Date.now();

@@ -8,8 +8,8 @@ import { writeToken } from '../../services/tokenStorage';
 import { backend } from './backend';
 
 // Timers and replies update the app by themselves, and the tests wait for what they show.
-const logError = console.error;
-console.error = (...parts) => void (String(parts[0]).includes('not wrapped in act') || logError(...parts));
+const errors = [];
+console.error = (...parts) => void (String(parts[0]).includes('not wrapped in act') || errors.push(parts));
 
 beforeEach(() => {
   globalThis.fetch = backend.fetch;
@@ -25,4 +25,6 @@ afterEach(async () => {
   await clearCache();
   await writeToken(null);
   await AsyncStorage.clear();
+  // The crash guard would let a test pass over a broken screen.
+  expect(errors.splice(0)).toEqual([]);
 });
