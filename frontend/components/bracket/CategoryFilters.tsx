@@ -38,7 +38,9 @@ export function CategoryFilters({ categories, current, onChoose }: FiltersProps)
             <Text variant="tiny" color="quiet">
               {t(`tournament.filters.${filter}`)}
             </Text>
-            <Text variant="label">{valueName(t, current, filter)}</Text>
+            <Text variant="label" maxFontSizeMultiplier={1.5}>
+              {valueName(t, current, filter)}
+            </Text>
           </View>
           <Icon name="expand-more" />
         </Touch>

@@ -23,7 +23,7 @@ function Figure({ over, figure, under, end }: FigureProps): ReactNode {
   const align = tw.style(end && 'text-right');
   return (
     <View style={tw.style(end ? 'max-w-1/2' : 'flex-1')}>
-      <Text variant="tiny" weight="semibold" color="quiet" style={align}>
+      <Text variant="tiny" weight="semibold" color="quiet" maxFontSizeMultiplier={1.4} style={align}>
         {capitalized(over)}
       </Text>
       <Text
@@ -36,7 +36,7 @@ function Figure({ over, figure, under, end }: FigureProps): ReactNode {
         {capitalized(figure ?? '—')}
       </Text>
       {under && (
-        <Text variant="tiny" color="quiet" style={align}>
+        <Text variant="tiny" color="quiet" maxFontSizeMultiplier={1.4} style={align}>
           {under}
         </Text>
       )}

@@ -115,11 +115,11 @@ export function DetailRow({
 }): ReactNode {
   const { tw } = useLook();
   return (
-    <View accessible style={tw`flex-row justify-between gap-4 py-1.5`}>
-      <Text variant="small" color="quiet" style={tw`max-w-1/2`}>
+    <View accessible style={tw`flex-row flex-wrap justify-between gap-x-4 py-1.5`}>
+      <Text variant="small" color="quiet">
         {label}
       </Text>
-      <View style={tw`flex-1`}>
+      <View style={tw`shrink grow`}>
         <Text variant="label" tabular style={tw`text-right`}>
           {value}
         </Text>

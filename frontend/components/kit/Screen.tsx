@@ -109,7 +109,7 @@ export function PageScreen({
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text variant="tiny" color="quiet" center numberOfLines={1}>
+          <Text variant="tiny" color="quiet" center numberOfLines={1} maxFontSizeMultiplier={1.4}>
             {subtitle}
           </Text>
         )}
@@ -127,11 +127,11 @@ export function TabScreen({ title, subtitle, right, ...body }: ScreenProps): Rea
   const header = (
     <View style={tw`flex-row items-center gap-2 pb-2.5 pt-4`}>
       <View style={tw`flex-1 gap-0.5`}>
-        <Text role="heading" variant="h1" maxFontSizeMultiplier={1.4}>
+        <Text role="heading" variant="h1">
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text variant="small" color="quiet">
+          <Text variant="small" color="quiet" maxFontSizeMultiplier={1.4}>
             {subtitle}
           </Text>
         )}

@@ -12,6 +12,9 @@ interface TextProps extends NativeProps {
   center?: boolean;
 }
 
+/** The system's text size doubles small text. Headings are large already, and would break a name in two. */
+const GROWTH: Partial<Record<keyof typeof TYPE_SCALE, number>> = { h1: 1.4, h2: 1.4, h3: 1.5 };
+
 const InsideText = createContext(false);
 
 /** Text inside other text keeps whatever it does not set itself. */
@@ -20,7 +23,7 @@ export function Text({ variant, color, weight, tabular, center, style, ...rest }
   const nested = use(InsideText);
   const text = (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={nested ? undefined : (GROWTH[variant ?? 'body'] ?? 2)}
       {...rest}
       style={[
         (variant || !nested) && TYPE_SCALE[variant ?? 'body'],
