@@ -1,8 +1,9 @@
+import { oncePerKey } from '../once';
 import { Directory } from './directory';
 import { toEntry, type Entry, type Named } from './entry';
 import { findMatches, type Scope } from './matches';
 import { findSimilar } from './similar';
-import { isSearchable, remembering, wordsOf } from './words';
+import { isSearchable, wordsOf } from './words';
 
 const PAGE_SIZE = 20;
 const SIMILAR_ON_PAGE = 8;
@@ -34,7 +35,8 @@ const NOBODY: ReadonlySet<string> = new Set();
 export class SearchIndex {
   private readonly entries = new Map<string, Entry>();
   private readonly everyone = new Directory();
-  private readonly wordsOf = remembering(wordsOf);
+  /** Names repeat, so this saves most of the work and the memory. */
+  private readonly wordsOf = oncePerKey(wordsOf);
   private parts = new WeakMap<Directory, WeakMap<ReadonlySet<string>, Directory>>();
 
   constructor(boxers: Iterable<Named> = []) {

@@ -1,3 +1,4 @@
+import { oncePerKey } from '../once';
 import { inOtherLayout } from './alphabets';
 import { TYPO } from './costs';
 import { Distance } from './distance';
@@ -5,7 +6,7 @@ import { compareText, type Entry } from './entry';
 import type { Scope } from './matches';
 import { soundsOf } from './sounds';
 import type { Reach } from './soundTree';
-import { remembering, wordsOf } from './words';
+import { wordsOf } from './words';
 
 const MAX_SPELLINGS = 5;
 /** A name that costs this much more than the best one is noise beside it. */
@@ -60,7 +61,7 @@ function reachOf({ surname: { length }, rest, doubt }: Reading, ceiling: number)
 function restCost({ rest }: Reading): (entry: Entry) => number {
   const pricers = rest.map((sounds) => {
     const distance = new Distance(sounds);
-    return remembering((spelt) => {
+    return oncePerKey((spelt: string) => {
       const cost = distance.toStartOf(soundsOf(spelt));
       return cost < 2 * sounds.length ? cost : STRAY_WORD;
     });

@@ -34,16 +34,6 @@ export function wordsOf(text: string): Word[] {
     .filter((word) => word.folded);
 }
 
-/** Names repeat, so a function that remembers its answers saves most of the work and the memory. */
-export function remembering<T>(work: (text: string) => T): (text: string) => T {
-  const answers = new Map<string, T>();
-  return (text) => {
-    const answer = answers.get(text) ?? work(text);
-    answers.set(text, answer);
-    return answer;
-  };
-}
-
 export function isSearchable(query: string): boolean {
   if (query.length > QUERY_LENGTH.max) return false;
   return [...(fold(query).match(WORD) ?? []).join('')].length >= QUERY_LENGTH.min;
