@@ -5,11 +5,9 @@ import { eq } from 'drizzle-orm';
 import type { Context } from '../context';
 import { boxers } from '../database/schema/catalog';
 import { organizerScope } from '../http/access';
-import { DONE, doneSchema, type Api } from '../http/api';
+import type { Api } from '../http/api';
 import { compareNames } from '../resources/entries';
-import { listNumbers, replaceNumbers } from '../services/participant-numbers';
-
-const MAX_NUMBERS_BYTES = 1024 * 1024;
+import { listNumbers } from '../services/participant-numbers';
 
 export function knownBoxerRoutes(root: Api, context: Context): void {
   organizerScope(root, context, (api) => {
@@ -39,23 +37,6 @@ export function knownBoxerRoutes(root: Api, context: Context): void {
         },
       },
       ({ params }) => listNumbers(context, params.id),
-    );
-
-    api.put(
-      '/api/organizer/tournaments/:id/numbers',
-      {
-        bodyLimit: MAX_NUMBERS_BYTES,
-        schema: {
-          summary: 'Replace the participant numbers',
-          params: idParams,
-          body: participantNumbersSchema,
-          response: { 200: doneSchema },
-        },
-      },
-      async ({ params, body }) => {
-        await replaceNumbers(context, params.id, body);
-        return DONE;
-      },
     );
   });
 }

@@ -1,10 +1,7 @@
 import { found } from '@boxing/core/refusal';
 import { id, idParams } from '@boxing/core/schemas/fields';
-import {
-  documentReportSchema,
-  storedDocumentSchema,
-  tournamentDocumentSchema,
-} from '@boxing/core/schemas/organizer';
+import { documentReportSchema, storedDocumentSchema } from '@boxing/core/schemas/organizer';
+import { numberedDocumentSchema } from '@boxing/core/schemas/sheets';
 import { removeBout, removeCategory, removeEntry } from '@boxing/core/tournament/edits';
 import { z } from 'zod';
 import type { Context } from '../context';
@@ -29,7 +26,7 @@ export function organizerRoutes(root: Api, context: Context): void {
           summary: 'Create a tournament, or merge changes into it',
           params: idParams,
           querystring: z.object({ dryRun: z.stringbool().optional() }),
-          body: tournamentDocumentSchema,
+          body: numberedDocumentSchema,
           response: { 200: documentReportSchema },
         },
       },

@@ -1,5 +1,6 @@
 import { applyDocument } from '@boxing/core/document/apply';
 import type { DocumentReport, TournamentDocument } from '@boxing/core/schemas/organizer';
+import type { NumberedDocument } from '@boxing/core/schemas/sheets';
 import { namedBoxerIds, type TournamentState } from '@boxing/core/tournament/records';
 import { settle } from '@boxing/core/tournament/settle';
 import { eq } from 'drizzle-orm';
@@ -8,6 +9,7 @@ import type { Context } from '../context';
 import { isAnyOf, upsertAll } from '../database/bulk';
 import type { Queries } from '../database/engine';
 import { boxers, sentDocuments } from '../database/schema/catalog';
+import { refuseStrangers, replaceNumbers } from './participant-numbers';
 
 /** The catalog still holds boxers whom a coach has deleted, so the database says who exists. */
 async function existingBoxerIds(
@@ -32,7 +34,7 @@ async function existingBoxerIds(
 export function putDocument(
   context: Context,
   id: string,
-  document: TournamentDocument,
+  { numbers, ...document }: NumberedDocument,
   dryRun = false,
 ): Promise<DocumentReport> {
   const { catalog } = context;
@@ -54,6 +56,7 @@ export function putDocument(
       },
       moment,
     );
+    if (numbers) refuseStrangers(applied.draft, numbers);
     if (dryRun) {
       settle(applied.draft, state, moment);
       return applied.report;
@@ -61,6 +64,7 @@ export function putDocument(
     await write.saveClubs(applied.clubs);
     await write.saveBoxers(applied.boxers);
     await write.saveTournament(applied.draft);
+    if (numbers) await replaceNumbers(tx, id, numbers);
     await upsertAll(
       tx,
       sentDocuments,

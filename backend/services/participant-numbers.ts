@@ -1,10 +1,10 @@
 import { found, invalidFields } from '@boxing/core/refusal';
 import type { ParticipantNumbers } from '@boxing/core/schemas/sheets';
-import { namedBoxerIds } from '@boxing/core/tournament/records';
+import { namedBoxerIds, type TournamentState } from '@boxing/core/tournament/records';
 import { eq } from 'drizzle-orm';
-import { writeCatalog } from '../catalog/write';
 import type { Context } from '../context';
 import { upsertAll } from '../database/bulk';
+import type { Queries } from '../database/engine';
 import { participantNumbers as table } from '../database/schema/sheets';
 
 /** A boxer whose entry has been removed no longer holds a number. */
@@ -21,18 +21,19 @@ export async function listNumbers(
   return { numbers: rows.filter(({ boxerId }) => named.has(boxerId)) };
 }
 
-export function replaceNumbers(
-  context: Context,
+export async function replaceNumbers(
+  tx: Queries,
   tournamentId: string,
-  { numbers }: ParticipantNumbers,
+  numbers: ParticipantNumbers['numbers'],
 ): Promise<void> {
-  return writeCatalog(context, async ({ tx }) => {
-    const named = namedBoxerIds(found(context.catalog.views.get(tournamentId), 'tournament').state);
-    const stranger = numbers.findIndex(({ boxerId }) => !named.has(boxerId));
-    if (stranger >= 0)
-      throw invalidFields([[`numbers.${stranger}.boxerId`, 'Not a boxer of this tournament.']]);
-    await tx.delete(table).where(eq(table.tournamentId, tournamentId));
-    const rows = numbers.map((each) => ({ ...each, tournamentId }));
-    await upsertAll(tx, table, [table.tournamentId, table.number], rows);
-  });
+  await tx.delete(table).where(eq(table.tournamentId, tournamentId));
+  const rows = numbers.map((each) => ({ ...each, tournamentId }));
+  await upsertAll(tx, table, [table.tournamentId, table.number], rows);
+}
+
+export function refuseStrangers(state: TournamentState, numbers: ParticipantNumbers['numbers']): void {
+  const named = namedBoxerIds(state);
+  const stranger = numbers.findIndex(({ boxerId }) => !named.has(boxerId));
+  if (stranger >= 0)
+    throw invalidFields([[`numbers.${stranger}.boxerId`, 'Not a boxer of this tournament.']]);
 }

@@ -95,3 +95,16 @@ test('only the organizer sees a club’s birth dates and the participant numbers
   for (const path of ['/organizer/clubs/barys/boxers', '/organizer/tournaments/cup/numbers'])
     expect([(await site.guest.get(path)).status, (await user.get(path)).status]).toEqual([401, 403]);
 });
+
+test('participant numbers are stored with their document, or neither is', async ({ site }) => {
+  const { id, ...document } = CUP;
+  const path = `/organizer/tournaments/${id}`;
+  const own = { number: 7, boxerId: document.boxers[0].id };
+  for (const second of [own, { number: 8, boxerId: 'stranger' }]) {
+    expect((await site.organizer.put(path, { ...document, numbers: [own, second] })).status).toBe(422);
+    expect((await site.organizer.get(path)).status).toBe(404);
+  }
+  await site.organizer.ok.put(path, { ...document, numbers: [own] });
+  await site.organizer.ok.put(path, { name: 'Кубок Тараза' });
+  expect(await site.organizer.ok.get(`${path}/numbers`)).toEqual({ numbers: [own] });
+});

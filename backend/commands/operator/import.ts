@@ -104,17 +104,14 @@ async function runImport(call: Call, paths: string[], options: Options): Promise
   const document = { ...read.document, ...Object.fromEntries(header) };
   const path = `/organizer/tournaments/${read.tournamentId}`;
   const dryRun = Boolean(options.dryRun);
-  const report = await call<DocumentReport>('PUT', `${path}?dryRun=${dryRun}`, document).catch(
-    (error: unknown) => {
-      if (!(error instanceof Refusal)) throw error;
-      throw new Error(['Nothing was stored.', ...refusalLines(error, read.placeOf).map(inert)].join('\n  '));
-    },
-  );
-  // If this second call is lost, the next import knows the same boxers by their details and sends it again.
-  if (read.numbers && !dryRun)
-    await call('PUT', `${path}/numbers`, {
-      numbers: [...read.numbers].map(([number, boxerId]) => ({ number, boxerId })),
-    });
+  const numbers = read.numbers && [...read.numbers].map(([number, boxerId]) => ({ number, boxerId }));
+  const report = await call<DocumentReport>('PUT', `${path}?dryRun=${dryRun}`, {
+    numbers,
+    ...document,
+  }).catch((error: unknown) => {
+    if (!(error instanceof Refusal)) throw error;
+    throw new Error(['Nothing was stored.', ...refusalLines(error, read.placeOf).map(inert)].join('\n  '));
+  });
   say(
     reportLines(report, document, read, dryRun).concat(
       dryRun ? 'This was a dry run: nothing was stored.' : 'Stored.',
