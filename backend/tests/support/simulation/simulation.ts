@@ -50,7 +50,10 @@ export class Simulation implements Hall {
     await this.gatherFans();
     for (const category of this.plan.categories) category.published = true;
     await this.publish();
-    this.plan.categories[0]!.draw.reverse();
+    // A redraw that leaves the byes where they are, since the plan lists its bouts by them.
+    const redrawn = this.plan.categories[0]!;
+    const drawn = redrawn.draw.filter(Boolean);
+    redrawn.draw = redrawn.draw.map((line) => line && drawn.pop()!);
     await this.publish();
     for (let day = 0; day < this.size.days; day++) await this.runDay(day);
 
