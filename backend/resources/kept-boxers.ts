@@ -1,3 +1,4 @@
+import { found } from '@boxing/core/refusal';
 import { boxerCardSchema, boxerRowSchema, type BoxerRow } from '@boxing/core/schemas/public';
 import { MINUTE } from '@boxing/core/time';
 import { LRUCache } from 'lru-cache';
@@ -18,44 +19,53 @@ interface Kept<T> {
   period: number;
 }
 
-type OfBoxer<T> = (catalog: Catalog, boxer: StoredBoxer, now: number) => T;
+/** An estimate is made for the end of its second, and a day begins at the start of one: both must agree. */
+function stillTrue({ builtAt, period }: Kept<unknown>, now: number): boolean {
+  return (
+    Math.floor(now / period) === Math.floor(builtAt / period) &&
+    Math.ceil(now / period) === Math.ceil(builtAt / period)
+  );
+}
 
 /** A hall asks for the same boxers again and again, so each is encoded once for as long as it stays true. */
-function kept<T>(build: OfBoxer<BoxerRow>, encode: (json: string) => T): OfBoxer<T> {
+function kept<T>(
+  build: (catalog: Catalog, boxer: StoredBoxer, now: number) => BoxerRow,
+  encode: (json: string) => T,
+): (catalog: Catalog, boxerId: string, now: number) => T {
   const caches = new WeakMap<Catalog, LRUCache<string, Kept<T>>>();
-  return (catalog, boxer, now) => {
+  return (catalog, boxerId, now) => {
     if (!caches.has(catalog)) caches.set(catalog, new LRUCache({ max: KEPT_BOXERS }));
-    const [cache, { revision }] = [caches.get(catalog)!, catalog];
-    const known = cache.get(boxer.id);
-    // An estimate is made for the end of its second, and a day begins at the start of one: both must agree.
-    const stillTrue = (round: (value: number) => number): boolean =>
-      round(now / known!.period) === round(known!.builtAt / known!.period);
-    if (known?.revision === revision && stillTrue(Math.floor) && stillTrue(Math.ceil)) return known.value;
-    const row = build(catalog, boxer, now);
+    const cache = caches.get(catalog)!;
+    const { revision } = catalog;
+    const known = cache.get(boxerId);
+    if (known?.revision === revision && stillTrue(known, now)) return known.value;
+    const row = build(catalog, found(catalog.publicBoxer(boxerId), 'boxer'), now);
     const value = encode(JSON.stringify(row));
-    cache.set(boxer.id, { value, revision, builtAt: now, period: row.standing.nextBout ? SECOND : MINUTE });
+    cache.set(boxerId, { value, revision, builtAt: now, period: row.standing.nextBout ? SECOND : MINUTE });
     return value;
   };
 }
 
-/** These take boxers from `catalog.publicBoxer`, and pass each through its schema, which is the allow-list. */
+/** These refuse a boxer who is not public, and pass each through its schema, which is the allow-list. */
 
 const boxerRowJson = kept(
   (...boxerAt) => boxerRowSchema.parse(boxerRow(...boxerAt)),
   (json) => Buffer.from(json),
 );
 
-/** A JSON object that holds each of `lists` as an array of rows, and then `rest` as it is. */
+/** A JSON object that holds each of the `lists` of ids as an array of rows, and then `rest` as it is. */
 export function jsonWithBoxers(
   catalog: Catalog,
   now: number,
-  lists: Record<string, StoredBoxer[]>,
+  lists: Record<string, string[]>,
   rest: object = {},
 ): Buffer {
-  const parts = Object.entries(lists).flatMap(([name, boxers], place) => [
-    Buffer.from(`${place === 0 ? '{' : '],'}"${name}":[`),
-    ...boxers.flatMap((boxer) => [COMMA, boxerRowJson(catalog, boxer, now)]).slice(1),
-  ]);
+  const parts: Buffer[] = [];
+  for (const [name, boxerIds] of Object.entries(lists)) {
+    parts.push(Buffer.from(`${parts.length === 0 ? '{' : '],'}"${name}":[`));
+    for (const id of boxerIds) parts.push(boxerRowJson(catalog, id, now), COMMA);
+    if (boxerIds.length > 0) parts.pop();
+  }
   const tail = JSON.stringify(rest).slice(1);
   return Buffer.concat([...parts, Buffer.from(tail === '}' ? ']}' : `],${tail}`)]);
 }

@@ -1,17 +1,6 @@
 import type { LineUp } from '@boxing/core/schemas/search';
-import type { SearchPage } from '@boxing/core/search/searchIndex';
 import type { TournamentView } from '@boxing/core/tournament/view';
 import type { Catalog } from '../catalog/catalog';
-import { jsonWithBoxers } from './kept-boxers';
-
-export function searchPageJson(
-  catalog: Catalog,
-  { matches, similar, ...counts }: SearchPage,
-  now: number,
-): Buffer {
-  const boxersOf = (ids: string[]) => ids.map((id) => catalog.publicBoxer(id)!);
-  return jsonWithBoxers(catalog, now, { matches: boxersOf(matches), similar: boxersOf(similar) }, counts);
-}
 
 export function lineUpOf(catalog: Catalog, view: TournamentView, now: number): LineUp {
   const members = [...view.participants()].map(([id, { categoryId }]) => ({

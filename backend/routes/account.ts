@@ -90,7 +90,7 @@ export function accountRoutes(root: Api, context: Context): void {
       { schema: { summary: 'Followed boxers and where they stand', response: list } },
       async ({ caller }, reply: FastifyReply) => {
         // Every open Following screen asks after every bout, so the rows come ready encoded.
-        const follows = await followedBoxers(context, caller.user.id);
+        const follows = (await followedBoxers(context, caller.user.id)).map(({ id }) => id);
         return reply.type(JSON_TYPE).send(jsonWithBoxers(context.catalog, context.clock.now(), { follows }));
       },
     );

@@ -109,6 +109,6 @@ export function publicRoutes(api: Api, { catalog, clock }: Context): void {
   );
 
   api.get('/api/boxers/:id', { schema: byId("A boxer's card", boxerCardSchema) }, ({ params }, reply) => {
-    encodedBoxerCard(catalog, found(catalog.publicBoxer(params.id), 'boxer'), clock.now()).sendTo(reply);
+    encodedBoxerCard(catalog, params.id, clock.now()).sendTo(reply);
   });
 }

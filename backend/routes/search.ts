@@ -6,7 +6,8 @@ import type { Context } from '../context';
 import { filter, type Api } from '../http/api';
 import { JSON_TYPE } from '../http/encoded';
 import { sendShared } from '../http/shared-reply';
-import { lineUpOf, searchPageJson } from '../resources/search';
+import { jsonWithBoxers } from '../resources/kept-boxers';
+import { lineUpOf } from '../resources/search';
 import { BoxerSearch } from '../services/search';
 
 export function searchRoutes(api: Api, { catalog, clock }: Context): void {
@@ -23,8 +24,11 @@ export function searchRoutes(api: Api, { catalog, clock }: Context): void {
     },
     ({ query }, reply) => {
       const now = clock.now();
+      const { matches, similar, ...counts } = search.find(query, now);
       // Each row has passed the schema already.
-      (reply as FastifyReply).type(JSON_TYPE).send(searchPageJson(catalog, search.find(query, now), now));
+      (reply as FastifyReply)
+        .type(JSON_TYPE)
+        .send(jsonWithBoxers(catalog, now, { matches, similar }, counts));
     },
   );
 
