@@ -81,7 +81,10 @@ export const listedBoutFields = z.object({
 });
 
 /** The length is checked before the items, so that an oversized list is refused at once. */
-export function listOf<T extends z.ZodType>(item: T, max = MAX_TOURNAMENT_BOXERS) {
+export function listOf<T extends z.ZodType>(
+  item: T,
+  max = MAX_TOURNAMENT_BOXERS,
+): z.ZodOptional<z.ZodType<z.output<T>[], z.input<T>[]>> {
   return z
     .preprocess((items: z.input<T>[], context) => {
       if (Array.isArray(items) && items.length > max) context.addIssue(`At most ${max} items.`);
