@@ -26,11 +26,11 @@ interface Source {
   savedTournaments?: Tournament[];
 }
 
-export type Found = Source & Omit<SearchResult, 'nextOffset'>;
+export type Found = Source & SearchResult;
 
 const NOBODY: SearchResult = { matches: [], similar: [], total: 0, hidden: 0, nextOffset: null };
 
-function joinPages({ pages }: InfiniteData<Source & SearchResult>): Found {
+function joinPages({ pages }: InfiniteData<Found>): Found {
   // A boxer added between two pages shifts the list, which would repeat a row.
   const seen = new Set<string>();
   const isNew = ({ id }: BoxerRow): boolean => !seen.has(id) && Boolean(seen.add(id));
@@ -38,6 +38,7 @@ function joinPages({ pages }: InfiniteData<Source & SearchResult>): Found {
     ...pages[0]!,
     matches: pages.flatMap(({ matches }) => matches).filter(isNew),
     similar: pages.flatMap(({ similar }) => similar).filter(isNew),
+    nextOffset: pages.at(-1)!.nextOffset,
   };
 }
 
@@ -50,7 +51,7 @@ export function useSearch(query: string, tournamentId?: string): UseInfiniteQuer
   const focused = useIsFocused();
   return useInfiniteQuery({
     queryKey: keys.search(query, tournamentId, offline),
-    queryFn: async ({ pageParam: offset, signal }): Promise<Source & SearchResult> => {
+    queryFn: async ({ pageParam: offset, signal }): Promise<Found> => {
       if (query === '') return { ...NOBODY, query, tournamentId };
       const saved = offline ? savedBoxers() : undefined;
       const page =
@@ -64,6 +65,13 @@ export function useSearch(query: string, tournamentId?: string): UseInfiniteQuer
     placeholderData: keepPreviousData,
     subscribed: focused,
   });
+}
+
+/** A page asked for during a live refresh only joins that refresh, so this asks until the list has grown. */
+export async function loadNextPage({ data, fetchNextPage }: UseInfiniteQueryResult<Found>): Promise<void> {
+  const after = await fetchNextPage({ cancelRefetch: false });
+  if (after.isSuccess && after.hasNextPage && after.data.nextOffset === data?.nextOffset)
+    await loadNextPage(after);
 }
 
 /** Keeps rows live for all running tournaments: following only those on show would reopen the stream as one types. */

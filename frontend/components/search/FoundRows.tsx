@@ -17,7 +17,7 @@ export interface RowActions {
 }
 
 interface FoundRowsProps extends RowActions {
-  found: Omit<Found, 'total' | 'hidden'>;
+  found: Omit<Found, 'total' | 'hidden' | 'nextOffset'>;
   header: ReactElement;
   footer: ReactElement | null;
   onEndReached?: () => void;

@@ -3,7 +3,7 @@ import { isSearchable } from '@boxing/core/search/words';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSearch } from '../../hooks/search';
+import { loadNextPage, useSearch } from '../../hooks/search';
 import { useLasting } from '../../hooks/useLasting';
 import { Failure } from '../frame/Loaded';
 import { Banner, Button, Skeleton } from '../kit';
@@ -29,10 +29,10 @@ export function SearchResults({ query, idle, filter, header, ...actions }: Searc
   const { tw } = useLook();
   const asked = isSearchable(query);
   const search = useSearch(asked ? query : '', filter?.tournamentId);
-  const { data, error, hasNextPage, isFetchNextPageError, fetchNextPage, refetch } = search;
+  const { data, error, hasNextPage, isFetchNextPageError, refetch } = search;
   const found = asked && data?.query ? data : undefined;
   const slow = useLasting(asked && !found && !error);
-  const loadMore = (): void => void fetchNextPage({ cancelRefetch: false });
+  const loadMore = (): void => void loadNextPage(search);
   const retryWith = (onPress: () => unknown) => ({ title: t('common.retry'), onPress });
 
   if (!found) {
