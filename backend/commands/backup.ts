@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { createWriteStream, existsSync } from 'node:fs';
 import { rename, rm } from 'node:fs/promises';
 import { dirname } from 'node:path';
@@ -28,13 +29,13 @@ async function backup(file: string): Promise<void> {
   if (existsSync(file)) throw new Error(`${file} already exists. Give the backup a new name.`);
   if (!existsSync(dirname(file))) throw new Error(`There is no folder ${dirname(file)}.`);
   const draft = `${file}.${process.pid}.part`;
+  const output = createWriteStream(draft, { mode: 0o600, flush: true });
+  // The draft must exist before the dump can fail, or it could appear after it is cleared away.
+  await once(output, 'open');
   try {
     // The fastest level, since the embedded database waits for it.
     const gzip = createGzip({ level: constants.Z_BEST_SPEED });
-    await Promise.all([
-      pipeline(gzip, createWriteStream(draft, { mode: 0o600, flush: true })),
-      dumpStore(location, gzip),
-    ]);
+    await Promise.all([pipeline(gzip, output), dumpStore(location, gzip)]);
     let rows = 0;
     for await (const part of readBackup(draft)) if ('rows' in part) rows += part.rows.length;
     await rename(draft, file);
