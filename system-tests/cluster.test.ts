@@ -118,6 +118,10 @@ test('the limit on codes for one address holds across servers, whatever address 
 test('database restarts under load heal by themselves, and are 503 while they last', async () => {
   const statuses = new Set();
   for (let restart = 0; restart < 3; restart++) {
+    const streams = new Set(
+      await Promise.all(servers.map(({ guest }) => guest.stream('/tournaments/t/events'))),
+    );
+    for (const stream of streams) void stream.ended.then(() => streams.delete(stream));
     let busy = true;
     const load = bouts.slice(0, 12).map(async ({ path }, turn) => {
       const { organizer, guest } = servers[turn % 2];
@@ -133,6 +137,8 @@ test('database restarts under load heal by themselves, and are 503 while they la
     await Promise.all(load);
     await postgres.start();
 
+    // A server ends its streams once it hears the database again, which may be later than it can query it.
+    await expect.poll(() => streams.size).toBe(0);
     for (const server of servers)
       await expect.poll(async () => (await server.guest.get('/health')).status).toBe(200);
     const bout = bouts.pop();
@@ -141,16 +147,10 @@ test('database restarts under load heal by themselves, and are 503 while they la
   }
   expect([...statuses].filter((status) => ![200, 429, 503].includes(status))).toEqual([]);
 
-  // A server ends its streams when it hears the database again, so the test reopens one as a phone would.
-  await expect
-    .poll(async () => {
-      const [stream, bout] = [await servers[1].guest.stream('/tournaments/t/events'), bouts.pop()];
-      await servers[0].organizer.ok.patch(bout.path, bout.result);
-      await new Promise((resolve) => setTimeout(resolve, 500));
-      stream.close();
-      return tells(stream, bout);
-    })
-    .toBe(true);
+  const [stream, bout] = [await servers[1].guest.stream('/tournaments/t/events'), bouts.pop()];
+  await servers[0].organizer.ok.patch(bout.path, bout.result);
+  await expect.poll(() => tells(stream, bout)).toBe(true);
+  stream.close();
 });
 
 test('the loss of one server fails no later request, and it rejoins when restarted', async () => {
