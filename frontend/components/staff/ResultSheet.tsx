@@ -63,7 +63,13 @@ export function ResultSheet({ bout, onClose }: { bout: Bout; onClose: () => void
     </>
   );
   return (
-    <Sheet visible title={capitalized(ringAndNumber(t, bout))} onClose={onClose} footer={footer}>
+    <Sheet
+      visible
+      covered={Boolean(asked)}
+      title={capitalized(ringAndNumber(t, bout))}
+      onClose={onClose}
+      footer={footer}
+    >
       <Caption>{t('coach.staff.winner')}</Caption>
       <View role="radiogroup" aria-label={t('coach.staff.winner')}>
         <RowGroup>
