@@ -1,80 +1,145 @@
-import { readHistory, type History, type SlottedBout } from './estimate/history';
-import { readPlan } from './estimate/plan';
+import type { History } from './estimate/history';
+import type { Experience, Nominal } from './estimate/lengths';
 import { middleMean } from './estimate/statistics';
+import type { Plan } from './ring/plan';
+import { isWaiting } from './tournament/bouts';
 import type { BoutStatus, ResultType } from './vocabulary';
 
 /** One bout of a ring's day. Instants are epoch ms. */
-export interface QueuedBout {
-  plannedAt: number | null;
+export interface QueuedBout extends Plan, Nominal {
   status: BoutStatus;
   resultType: ResultType | null;
   /** When it was last called, if the secretary marked that. */
   calledAt: number | null;
-  /** When its result was first entered. */
   finishedAt: number | null;
+  /** It stands where somebody put it, and not where it was printed. */
+  placed: boolean;
+  /** The time that it was moved to. Its boxers were told that time, so it does not come sooner. */
+  movedTo: number | null;
+  /** One of its boxers has withdrawn. */
+  forfeited: boolean;
+  /** Its round is not public yet. */
+  hidden: boolean;
+}
+
+export interface Conditions {
+  history: History | null;
+  /** The end of the day's last announced break. */
+  resumesAt: number | null;
+  experience: Experience;
+}
+
+export interface Expected<T> {
+  turn: T;
+  start: number | null;
+  /** The opening of its session, while the ring has not begun that session. */
+  opensAt: number | null;
+  /** The ring is running, and takes this pair as soon as it is free. */
+  isNext: boolean;
+  /** The start slides with the clock, because a mark is overdue. */
+  stalled: boolean;
+  /** It may well be boxing already, on a ring whose calls are not marked. */
+  mayBeBoxing: boolean;
 }
 
 /** Every figure that was chosen on data. The benchmark cross-validates them. */
 export interface Tuning {
-  /** Real time over planned time, before the ring has shown its own. */
-  usualPace: number;
-  /** How many bouts' worth of evidence `usualPace` counts for. */
-  usualWeight: number;
+  /** How many of the ring's own bouts the expected length counts for. */
+  trust: number;
   /** How many of the latest bouts set the pace. */
   memory: number;
-  /** The share of a slot that an overdue bout is still expected to take. */
-  overrun: number;
+  /** The share of its length that an overdue bout is still expected to take, by what the secretary marks. */
+  overrun: { calls: number; results: number };
 }
 
-export const TUNING: Tuning = { usualPace: 1.05, usualWeight: 3, memory: 20, overrun: 0.4 };
+export const UNFORESEEN = { start: null, opensAt: null, isNext: false, stalled: false, mayBeBoxing: false };
 
-function isWaiting({ status }: QueuedBout): boolean {
-  return status === 'scheduled' || status === 'preparing';
-}
+export const TUNING: Tuning = { trust: 3, memory: 20, overrun: { calls: 0.4, results: 0.15 } };
 
-/** Silence is evidence too, once even the first result is overdue. */
-function opensLate(first: SlottedBout | undefined, now: number): boolean {
-  return first !== undefined && first.plannedAt !== null && now > first.plannedAt + first.length;
+/** A bout's expected length: what the tournament has shown for its group, scaled by this ring's pace today. */
+function lengthsOf({ history, experience }: Conditions, tuning: Tuning): (bout: Nominal) => number {
+  const timings = history?.timings.slice(-tuning.memory) ?? [];
+  const pace = middleMean([
+    ...Array<number>(tuning.trust).fill(1),
+    ...timings.map((timing) => timing.pace / experience.pace(timing.group)),
+  ]);
+  return ({ length, group }) => length * experience.pace(group) * pace;
 }
 
 /** When the ring takes its next pair, going by the last mark alone; it may be in the past. */
-function freeAt({ last, changeover }: History, pace: number): number {
-  return last.status === 'called' ? last.calledAt! + last.length * pace : last.finishedAt! + changeover;
+function freeAt({ last, changeover }: History, lengthOf: (bout: Nominal) => number): number {
+  return last.status === 'called' ? last.calledAt! + lengthOf(last) : last.finishedAt! + changeover;
+}
+
+/** Takes the next pair off `waiting`: the first, unless a pair list has reached the time that another was moved to. */
+function takeNext<T extends QueuedBout>(waiting: T[], at: number): T {
+  const { inPairList, status } = waiting[0]!;
+  const due =
+    inPairList && status !== 'preparing'
+      ? waiting.findIndex(({ movedTo }) => (movedTo ?? Infinity) <= at)
+      : 0;
+  return waiting.splice(Math.max(0, due), 1)[0]!;
 }
 
 /**
- * The expected start of each bout of one ring's day, given in running order; `null` where there is none.
- * From the ring's last mark, each waiting bout takes its planned slot, scaled by the ring's pace today.
+ * The waiting bouts of one ring's day, which is given in running order, each with its expected start. From the ring's
+ * last mark, or else the session's opening, each takes its expected length.
  */
-export function estimateStarts(
-  queue: readonly QueuedBout[],
+export function forecast<T extends QueuedBout>(
+  turns: readonly T[],
+  conditions: Conditions,
   now: number,
   tuning: Tuning = TUNING,
-): (number | null)[] {
-  const slots = readPlan(queue.map((bout) => bout.plannedAt));
-  const bouts = queue.map((bout, index): SlottedBout => ({ ...bout, ...slots[index]! }));
-  const history = readHistory(bouts);
-  if (!history && !opensLate(bouts.find(isWaiting), now)) return queue.map(() => null);
+): Expected<T>[] {
+  const { history, resumesAt, experience } = conditions;
+  const lengthOf = lengthsOf(conditions, tuning);
+  const isPassedOver = (turn: T): boolean => history?.passedOver.has(turn) ?? false;
+  const isStuck = (turn: T): number => Number(turn.hidden && isPassedOver(turn));
+  const waiting = turns.filter(isWaiting).sort((a, b) => isStuck(a) - isStuck(b));
+  const first = waiting.find(({ forfeited }) => !forfeited);
+  // Silence is evidence too, once a timetable's first result is overdue.
+  const opensLate =
+    !history && first?.inPairList === false && now > first.plannedAt! + (first.allotted ?? first.length);
+  const undisturbed = !history && !opensLate && resumesAt === null && !waiting.some(({ placed }) => placed);
+  const unmarked = history?.unmarked ?? (opensLate ? 0 : 1);
+  const idle = history?.last.status === 'finished' && unmarked === 0;
 
-  const pace = middleMean([
-    ...Array<number>(tuning.usualWeight).fill(tuning.usualPace),
-    ...(history?.paces.slice(-tuning.memory) ?? []),
-  ]);
-  const runningSession = history?.last.sessionAt ?? -Infinity;
-  const idle = history?.last.status === 'finished' && history.unmarked === 0;
-  let next = history ? freeAt(history, pace) : now;
-  let waited = 0;
-
-  return bouts.map((bout) => {
-    if (!isWaiting(bout)) return null;
-    // The first bout whose start would surely have been marked has not started: a stall pushes it, and all after it.
-    if (waited++ === (history?.unmarked ?? 0)) {
-      next = Math.max(next, idle ? now : now + bout.length * tuning.overrun);
+  let next = Math.max(history ? freeAt(history, lengthOf) : -Infinity, resumesAt ?? -Infinity);
+  let [ahead, running, stalled] = [0, history !== null && (resumesAt ?? now) <= now, false];
+  const expected: Expected<T>[] = [];
+  while (waiting.length > 0) {
+    const turn = takeNext(waiting, next);
+    const unopened = turn.sessionAt !== null && turn.sessionAt > (history?.sessionAt ?? -Infinity);
+    const opensAt = unopened ? turn.sessionAt : null;
+    if (turn.forfeited) {
+      expected.push({ ...UNFORESEEN, turn, opensAt });
+      continue;
     }
     // A break soaks up a delay, and is not cut short for a ring that runs early.
-    if (bout.sessionAt !== null && bout.sessionAt > runningSession) next = Math.max(next, bout.sessionAt);
-    const start = Math.max(next, now);
-    next += bout.length * pace;
-    return Math.ceil(start / 1000) * 1000;
-  });
+    const summonedEarly = turn.movedTo !== null && turn.status === 'preparing';
+    const movedTo = history?.keepsMovedTimes === false ? null : turn.movedTo;
+    const notBefore = summonedEarly ? -Infinity : Math.max(opensAt ?? -Infinity, movedTo ?? -Infinity);
+    const opens = notBefore > next;
+    if (opens) [next, running, stalled] = [notBefore, false, false];
+    // The first bout whose start would surely have been marked has not started: a stall pushes it, and all after it.
+    const earliest = idle
+      ? now
+      : now + (turn.allotted ?? lengthOf(turn)) * tuning.overrun[unmarked > 0 ? 'results' : 'calls'];
+    if (ahead === unmarked && next > -Infinity && earliest > next) [next, stalled] = [earliest, true];
+
+    const known = next > -Infinity && !(undisturbed && !turn.inPairList);
+    expected.push({
+      turn,
+      start: known ? Math.ceil(Math.max(next, now) / 1000) * 1000 : null,
+      opensAt,
+      isNext: running && ahead <= Math.min(unmarked, 1),
+      stalled,
+      mayBeBoxing: ahead < unmarked && next <= now,
+    });
+    // It may be called at any moment, but nobody else should count on the time that it would take.
+    if (isPassedOver(turn)) continue;
+    next += lengthOf(turn) * (opens && turn.inPairList ? experience.openerShare : 1);
+    ahead += 1;
+  }
+  return expected;
 }

@@ -6,6 +6,7 @@ export const REFUSAL_STATUS = {
   coach_not_approved: 403,
   not_found: 404,
   bout_hidden: 409,
+  bout_changed: 409,
   reopen_first: 409,
   has_results: 409,
   id_taken: 409,

@@ -25,6 +25,11 @@ export function dayOf(instant: string): string {
   return instant.slice(0, 10);
 }
 
+/** "+05:00" */
+export function offsetOf(instant: string): string {
+  return instant.slice(19);
+}
+
 /** "10:40", on the hall's clock. */
 export function clockOf(instant: string): string {
   return instant.slice(11, 16);
@@ -32,4 +37,21 @@ export function clockOf(instant: string): string {
 
 export function addDays(day: string, count: number): string {
   return new Date(Date.parse(day) + count * DAY).toISOString().slice(0, 10);
+}
+
+export function startOfDay(day: string, utcOffset: string): number {
+  return Date.parse(plannedInstant(day, '00:00', utcOffset)!);
+}
+
+/** The first whole minute that is not before `at`. */
+export function nextMinute(at: number): number {
+  return Math.ceil(at / MINUTE) * MINUTE;
+}
+
+/**
+ * The clock as queues and estimates read it, in minutes: a whole minute itself, and the middle of the minute for any
+ * instant inside one. What is worked out at one instant therefore holds for as long as this stays the same.
+ */
+export function minuteOf(at: number): number {
+  return (Math.floor(at / MINUTE) + Math.ceil(at / MINUTE)) / 2;
 }

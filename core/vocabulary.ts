@@ -17,10 +17,14 @@ export const STANDING_STATES = [
   'no_opponent',
   'bye',
   'time_not_set',
+  'queued',
   'scheduled',
+  'early',
   'delayed',
+  'opponent_withdrawn',
   'preparing',
   'in_ring',
+  'awaiting_result',
   'awaiting_pairs',
   'out',
   'medal',
@@ -56,8 +60,8 @@ export const MAX_FOLLOWS = 200;
 export const MAX_TOURNAMENT_BOXERS = 10_000;
 export const MAX_STREAM_TOURNAMENTS = 20;
 export const HEARTBEAT_SECONDS = 15;
-/** A start this far from the plan counts as drift: it marks a bout delayed and raises an alert. */
-export const DRIFT_MINUTES = 15;
+/** A start that moves this far has drifted: from the plan for a bout's state, and from the last alert for a new one. */
+export const DRIFT_MINUTES = { early: 10, late: 15 } as const;
 export const DEFAULT_UTC_OFFSET = '+05:00';
 /** Every reply carries the server's clock in this header, as an ISO instant. */
 export const SERVER_TIME_HEADER = 'x-server-time';

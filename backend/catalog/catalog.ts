@@ -2,7 +2,7 @@ import type { Corner } from '@boxing/core/schemas/public';
 import type { BoxerRecord, ClubRecord, TournamentState } from '@boxing/core/tournament/records';
 import { runOf, type Run } from '@boxing/core/tournament/run';
 import { TournamentView } from '@boxing/core/tournament/view';
-import { withChangedBouts, type Delta, type StoredBoxer } from './load';
+import { withProgress, type Delta, type StoredBoxer } from './load';
 
 export interface TournamentChange {
   id: string;
@@ -38,6 +38,8 @@ export class Catalog {
     const boxer = this.boxers.get(boxerId)!;
     return cornerFrom(boxer, this.clubs.get(boxer.clubId)!);
   };
+
+  readonly birthYear = (boxerId: string): number => parseInt(this.boxers.get(boxerId)!.birthDate);
 
   publicBoxer(id: string): StoredBoxer | undefined {
     return this.tournamentsOfBoxer.has(id) ? this.boxers.get(id) : undefined;
@@ -80,11 +82,11 @@ export class Catalog {
     for (const id of new Set([...this.views.keys(), ...delta.tournamentIds])) {
       const before = this.views.get(id);
       const boutsOnly = delta.tournamentIds.has(id) && !delta.reloaded.has(id) && !renamedIn.has(id);
-      if (boutsOnly && !delta.bouts.has(id)) continue;
+      if (boutsOnly && !delta.progress.has(id)) continue;
       const state = delta.tournamentIds.has(id)
-        ? (delta.reloaded.get(id) ?? withChangedBouts(before!.state, delta.bouts.get(id) ?? []))
+        ? (delta.reloaded.get(id) ?? withProgress(before!.state, delta.progress.get(id)))
         : undefined;
-      const after = state && new TournamentView(state, this.corner);
+      const after = state && new TournamentView(state, this.corner, this.birthYear);
       if (after) this.views.set(id, after);
       else this.views.delete(id);
       this.indexIds(id, before?.state, state);

@@ -4,6 +4,7 @@ import type {
   CategoryState,
   ClubRecord,
   EntryRecord,
+  RingRecord,
   TournamentState,
 } from '@boxing/core/tournament/records';
 import { getTableColumns, gt, or } from 'drizzle-orm';
@@ -16,6 +17,7 @@ import {
   categories,
   clubs,
   entries,
+  rings,
   tournaments,
 } from '../database/schema/catalog';
 
@@ -29,8 +31,14 @@ export interface Delta {
   tournamentIds: Set<string>;
   /** Tournaments read whole. */
   reloaded: Map<string, TournamentState>;
-  /** The changed bouts of the others, by tournament. */
-  bouts: Map<string, BoutRecord[]>;
+  /** What has changed in the others, by tournament. */
+  progress: Map<string, Progress>;
+}
+
+/** What changes while a tournament is being boxed. */
+interface Progress {
+  bouts: BoutRecord[];
+  rings: RingRecord[];
 }
 
 export async function storedRevision(db: Queries): Promise<number> {
@@ -54,6 +62,7 @@ export async function loadDelta(tx: Queries, since: number, revision: number): P
           tournament: without(header, 'revision'),
           categories: new Map<string, CategoryState & { bouts: BoutRecord[] }>(),
           entries: new Map<string, EntryRecord>(),
+          rings: new Map<number, RingRecord>(),
         },
       ]),
   );
@@ -72,7 +81,9 @@ export async function loadDelta(tx: Queries, since: number, revision: number): P
       reloaded.get(tournamentId)!.entries.set(entry.boxerId, entry);
   }
 
-  const changedBouts = new Map<string, BoutRecord[]>();
+  const progress = new Map<string, Progress>();
+  const progressOf = (id: string): Progress =>
+    progress.get(id) ?? progress.set(id, { bouts: [], rings: [] }).get(id)!;
   const boutRows = await tx
     .select(without(getTableColumns(bouts), 'updatedAt'))
     .from(bouts)
@@ -80,8 +91,15 @@ export async function loadDelta(tx: Queries, since: number, revision: number): P
   for (const { tournamentId, ...bout } of boutRows) {
     if (reloaded.has(tournamentId))
       reloaded.get(tournamentId)!.categories.get(bout.categoryId)!.bouts.push(bout);
-    else if (changedBouts.has(tournamentId)) changedBouts.get(tournamentId)!.push(bout);
-    else changedBouts.set(tournamentId, [bout]);
+    else progressOf(tournamentId).bouts.push(bout);
+  }
+  const ringRows = await tx
+    .select(without(getTableColumns(rings), 'revision'))
+    .from(rings)
+    .where(or(gt(rings.revision, since), isAnyOf(rings.tournamentId, ids)));
+  for (const { tournamentId, ...record } of ringRows) {
+    if (reloaded.has(tournamentId)) reloaded.get(tournamentId)!.rings.set(record.ring, record);
+    else progressOf(tournamentId).rings.push(record);
   }
 
   return {
@@ -96,18 +114,20 @@ export async function loadDelta(tx: Queries, since: number, revision: number): P
       .where(gt(boxers.revision, since)),
     tournamentIds: new Set(headers.map(({ id }) => id)),
     reloaded,
-    bouts: changedBouts,
+    progress,
   };
 }
 
-export function withChangedBouts(state: TournamentState, changed: BoutRecord[]): TournamentState {
+export function withProgress(state: TournamentState, changed: Progress | undefined): TournamentState {
+  if (!changed) return state;
   const next = new Map(state.categories);
-  for (const bout of changed) {
+  for (const bout of changed.bouts) {
     const { category, bouts: present } = next.get(bout.categoryId)!;
     next.set(category.id, {
       category,
       bouts: [...present.filter(({ slotId }) => slotId !== bout.slotId), bout],
     });
   }
-  return { ...state, categories: next };
+  const changedRings = changed.rings.map((record) => [record.ring, record] as const);
+  return { ...state, categories: next, rings: new Map([...state.rings, ...changedRings]) };
 }

@@ -2,7 +2,7 @@ import type { TournamentState, WriteMoment } from '@boxing/core/tournament/recor
 import { and, eq } from 'drizzle-orm';
 import { isAnyOf, upsertAll } from '../database/bulk';
 import type { Queries } from '../database/engine';
-import { bouts, categories, entries, tournaments } from '../database/schema/catalog';
+import { bouts, categories, entries, rings, tournaments } from '../database/schema/catalog';
 
 function removedKeys(
   before: ReadonlyMap<string, unknown> | undefined,
@@ -29,13 +29,14 @@ export async function storeTournament(
   const newEntries = [...after.entries.values()].filter(
     (entry) => entry !== before?.entries.get(entry.boxerId),
   );
+  const newRings = [...after.rings.values()].filter((record) => record !== before?.rings.get(record.ring));
   const goneCategories = removedKeys(before?.categories, after.categories);
   const goneEntries = removedKeys(before?.entries, after.entries);
 
   const layoutChanged =
     after.tournament !== before?.tournament ||
     [newCategories, newEntries, goneCategories, goneEntries].some((list) => list.length > 0);
-  if (!layoutChanged && newBouts.length === 0) return false;
+  if (!layoutChanged && newBouts.length + newRings.length === 0) return false;
 
   if (layoutChanged) await upsertAll(tx, tournaments, [tournaments.id], [{ ...after.tournament, revision }]);
   if (goneCategories.length > 0) await tx.delete(categories).where(isAnyOf(categories.id, goneCategories));
@@ -60,6 +61,12 @@ export async function storeTournament(
     bouts,
     [bouts.slotId],
     newBouts.map((bout) => ({ ...bout, tournamentId, updatedAt: now })),
+  );
+  await upsertAll(
+    tx,
+    rings,
+    [rings.tournamentId, rings.ring],
+    newRings.map((record) => ({ ...record, tournamentId, revision })),
   );
   return true;
 }

@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import type { Corner } from '@boxing/core/schemas/public';
 import type { BoxerRecord, ClubRecord, TournamentState, WriteMoment } from '@boxing/core/tournament/records';
 import { settle } from '@boxing/core/tournament/settle';
 import { TournamentView } from '@boxing/core/tournament/view';
@@ -32,6 +33,11 @@ function openWrite({ catalog }: Context, tx: Queries, moment: WriteMoment): Cata
   const { revision } = moment;
   const savedClubs = new Map<string, ClubRecord>();
   const savedBoxers = new Map<string, BoxerRecord>();
+  const boxerOf = (id: string): BoxerRecord => savedBoxers.get(id) ?? catalog.boxers.get(id)!;
+  const corner = (id: string): Corner => {
+    const boxer = boxerOf(id);
+    return cornerFrom(boxer, savedClubs.get(boxer.clubId) ?? catalog.clubs.get(boxer.clubId)!);
+  };
   return {
     tx,
     moment,
@@ -62,10 +68,7 @@ function openWrite({ catalog }: Context, tx: Queries, moment: WriteMoment): Cata
       const before = catalog.views.get(draft.tournament.id);
       const state = settle(draft, before?.state, moment);
       if (await storeTournament(tx, before?.state, state, moment)) {
-        const after = new TournamentView(state, (boxerId) => {
-          const boxer = savedBoxers.get(boxerId) ?? catalog.boxers.get(boxerId)!;
-          return cornerFrom(boxer, savedClubs.get(boxer.clubId) ?? catalog.clubs.get(boxer.clubId)!);
-        });
+        const after = new TournamentView(state, corner, (id) => parseInt(boxerOf(id).birthDate));
         await alertOnWrite(tx, { before, after, moment });
       }
       return state;
@@ -92,7 +95,9 @@ export async function writeCatalog<T>(
       const revision = counter!.value;
       if (catalog.revision < revision - 1) catalog.apply(await loadDelta(tx, catalog.revision, revision - 1));
       await notify(tx, CATALOG_CHANNEL);
-      return work(openWrite(context, tx, { now: clock.now(), revision, slotId }));
+      return work(
+        openWrite(context, tx, { now: clock.now(), revision, slotId, birthYear: catalog.birthYear }),
+      );
     }),
   );
   await context.syncCatalog();

@@ -6,7 +6,10 @@ import { isShown, noticeOf } from '../services/alerts/inbox';
 import { userTopic } from './streams';
 
 /** Sends each user with a stream open on this process one event, with all of the batch that is theirs. */
-export async function streamBatch({ db, streams, syncCatalog }: Context, batch: string): Promise<void> {
+export async function streamBatch(
+  { db, catalog, streams, syncCatalog }: Context,
+  batch: string,
+): Promise<void> {
   if (streams.size === 0) return;
   // The write's own events go first: the whole hall waits for those.
   await syncCatalog();
@@ -18,7 +21,8 @@ export async function streamBatch({ db, streams, syncCatalog }: Context, batch: 
   const byTopic = new Map<string, Notice[]>();
   for (const alert of rows) {
     const topic = userTopic(alert.userId);
-    if (streams.readers(topic) > 0) byTopic.set(topic, [...(byTopic.get(topic) ?? []), noticeOf(alert)]);
+    if (streams.readers(topic) > 0)
+      byTopic.set(topic, [...(byTopic.get(topic) ?? []), noticeOf(catalog, alert)]);
   }
   for (const [topic, notifications] of byTopic) streams.send(topic, [{ type: 'alerts', notifications }]);
 }

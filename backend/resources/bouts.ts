@@ -12,5 +12,5 @@ export function boutDetail(catalog: Catalog, id: string, now: number): BoutDetai
     .slice(history.indexOf(bout) + 1)
     .filter((earlier) => opponentOf(earlier, bout.redBoxerId).id === bout.blueBoxerId)
     .map((earlier) => ({ tournament: catalog.views.get(earlier.tournamentId)!.header(now), bout: earlier }));
-  return { ...bout, ...view.outlook(bout, now), tournament: view.header(now), meetings };
+  return { ...view.awaited(bout, now), tournament: view.header(now), meetings };
 }

@@ -1,6 +1,6 @@
 import { found } from '@boxing/core/refusal';
 import { boxerCardSchema, boxerRowSchema, type BoxerRow } from '@boxing/core/schemas/public';
-import { MINUTE } from '@boxing/core/time';
+import { minuteOf } from '@boxing/core/time';
 import { LRUCache } from 'lru-cache';
 import type { Catalog } from '../catalog/catalog';
 import type { StoredBoxer } from '../catalog/load';
@@ -8,23 +8,12 @@ import { Encoded } from '../http/encoded';
 import { boxerCard, boxerRow } from './boxers';
 
 const KEPT_BOXERS = 10_000;
-const SECOND = 1000;
 const COMMA = Buffer.from(',');
 
 interface Kept<T> {
   value: T;
   revision: number;
-  builtAt: number;
-  /** A next bout's estimate moves by the second. Anything else can only change as the hall's date does. */
-  period: number;
-}
-
-/** An estimate is made for the end of its second, and a day begins at the start of one: both must agree. */
-function stillTrue({ builtAt, period }: Kept<unknown>, now: number): boolean {
-  return (
-    Math.floor(now / period) === Math.floor(builtAt / period) &&
-    Math.ceil(now / period) === Math.ceil(builtAt / period)
-  );
+  minute: number;
 }
 
 /** A hall asks for the same boxers again and again, so each is encoded once for as long as it stays true. */
@@ -38,10 +27,10 @@ function kept<T>(
     const cache = caches.get(catalog)!;
     const { revision } = catalog;
     const known = cache.get(boxerId);
-    if (known?.revision === revision && stillTrue(known, now)) return known.value;
+    if (known?.revision === revision && known.minute === minuteOf(now)) return known.value;
     const row = build(catalog, found(catalog.publicBoxer(boxerId), 'boxer'), now);
     const value = encode(JSON.stringify(row));
-    cache.set(boxerId, { value, revision, builtAt: now, period: row.standing.nextBout ? SECOND : MINUTE });
+    cache.set(boxerId, { value, revision, minute: minuteOf(now) });
     return value;
   };
 }

@@ -42,7 +42,7 @@ export function organizerRoutes(root: Api, context: Context): void {
           response: { 200: storedDocumentSchema },
         },
       },
-      ({ params }) => storedDocument(catalog, found(catalog.views.get(params.id), 'tournament').state),
+      ({ params }) => storedDocument(catalog, found(catalog.views.get(params.id), 'tournament')),
     );
 
     api.delete(

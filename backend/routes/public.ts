@@ -10,6 +10,7 @@ import {
   tournamentDetailSchema,
   tournamentListSchema,
 } from '@boxing/core/schemas/public';
+import { minuteOf } from '@boxing/core/time';
 import { compareKnown } from '@boxing/core/tournament/bouts';
 import { advancingOf, detailOf } from '@boxing/core/tournament/overview';
 import { tournamentStatus } from '@boxing/core/tournament/status';
@@ -21,11 +22,9 @@ import { filter, type Api } from '../http/api';
 import { sendShared } from '../http/shared-reply';
 import { boutDetail } from '../resources/bouts';
 import { encodedBoxerCard } from '../resources/kept-boxers';
-import { keptSchedules } from '../resources/kept-schedules';
 
 export function publicRoutes(api: Api, { catalog, clock }: Context): void {
   const viewOf = (id: string): TournamentView => found(catalog.views.get(id), 'tournament');
-  const scheduleOf = keptSchedules(catalog);
   const byId = <T extends z.ZodType>(summary: string, reply: T) => ({
     summary,
     params: idParams,
@@ -77,12 +76,15 @@ export function publicRoutes(api: Api, { catalog, clock }: Context): void {
     '/api/tournaments/:id/schedule',
     {
       schema: {
-        ...byId('Its public bouts', scheduleSchema),
+        ...byId("Its public bouts, and each ring's queue", scheduleSchema),
         querystring: z.object({ day: filter(day), ring: filter(z.coerce.number().int().min(1)) }),
       },
     },
     ({ params, query }, reply) => {
-      scheduleOf(viewOf(params.id), query).sendTo(reply);
+      const [view, now] = [viewOf(params.id), clock.now()];
+      sendShared(reply, view, `schedule/${query.day}/${query.ring}/${minuteOf(now)}`, () =>
+        view.schedule(now, query),
+      );
     },
   );
 

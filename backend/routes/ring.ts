@@ -1,52 +1,76 @@
-import { found, Refusal } from '@boxing/core/refusal';
+import { Refusal } from '@boxing/core/refusal';
 import { idParams } from '@boxing/core/schemas/fields';
-import { boutPatchSchema, organizerBoutSchema, type BoutPatch } from '@boxing/core/schemas/organizer';
+import {
+  boutPatchSchema,
+  breakSchema,
+  organizerBoutSchema,
+  ringParams,
+} from '@boxing/core/schemas/organizer';
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../context';
 import { callerOf, guardedScope, holdsOrganizerKey } from '../http/access';
-import type { Api } from '../http/api';
+import { DONE, doneSchema, type Api } from '../http/api';
 import { staffTournamentIds } from '../services/account';
-import { changeBout } from '../services/tournaments';
+import { changeBout, setBreak } from '../services/tournaments';
 
-const STAFF_FIELDS: string[] = ['status', 'winnerId', 'resultType'] satisfies (keyof BoutPatch)[];
-
-/** The one route that the organizer shares with a tournament's ring staff. */
+/** The routes that the organizer shares with a tournament's ring staff. */
 export function ringRoutes(root: Api, context: Context): void {
-  async function guard(request: FastifyRequest): Promise<void> {
-    if (holdsOrganizerKey(context, request)) return;
-    const { user } = await callerOf(context, request).catch(() => {
-      throw new Refusal('unauthorized', 'The organizer key is missing or wrong.');
-    });
-    const { id } = request.params as { id: string };
-    const view = context.catalog.viewOfBout(id);
-    if (!view || !(await staffTournamentIds(context.db, user)).includes(view.id))
-      throw new Refusal('forbidden', "Only the organizer and the tournament's ring staff may do this.");
+  /** `tournamentOf` is given the route's `:id`. */
+  function staffScope(tournamentOf: (id: string) => string | undefined, routes: (api: Api) => void): void {
+    async function guard(request: FastifyRequest): Promise<void> {
+      if (holdsOrganizerKey(context, request)) return;
+      const { user } = await callerOf(context, request).catch(() => {
+        throw new Refusal('unauthorized', 'The organizer key is missing or wrong.');
+      });
+      const tournamentId = tournamentOf((request.params as { id: string }).id);
+      if (!tournamentId || !(await staffTournamentIds(context.db, user)).includes(tournamentId))
+        throw new Refusal('forbidden', "Only the organizer and the tournament's ring staff may do this.");
+    }
+    guardedScope(root, 'organizer', guard, routes);
   }
 
-  function refuseBeyondStaff(id: string, patch: BoutPatch): void {
-    if (Object.keys(patch).some((field) => !STAFF_FIELDS.includes(field)))
-      throw new Refusal('forbidden', 'Only the organizer moves or renumbers a bout.');
-    // Even a change of nothing would be answered with the hidden pair.
-    if (!found(context.catalog.viewOfBout(id), 'bout').bout(id))
-      throw new Refusal('bout_hidden', `Bout ${id} is not public.`);
-  }
-
-  guardedScope(root, 'organizer', guard, (api) => {
-    api.patch(
-      '/api/organizer/bouts/:id',
-      {
-        schema: {
-          summary: 'Call, score, correct or move a bout. Ring staff may do all but move it',
-          params: idParams,
-          body: boutPatchSchema,
-          response: { 200: organizerBoutSchema },
+  staffScope(
+    (id) => context.catalog.viewOfBout(id)?.id,
+    (api) => {
+      api.patch(
+        '/api/organizer/bouts/:id',
+        {
+          schema: {
+            summary: "Call, score, correct or move a bout. Ring staff move only today's, within the day",
+            params: idParams,
+            body: boutPatchSchema,
+            response: { 200: organizerBoutSchema },
+          },
         },
-      },
-      (request) => {
-        const { params, body } = request;
-        if (!holdsOrganizerKey(context, request)) refuseBeyondStaff(params.id, body);
-        return changeBout(context, params.id, body);
-      },
-    );
-  });
+        (request) =>
+          changeBout(
+            context,
+            request.params.id,
+            request.body,
+            holdsOrganizerKey(context, request) ? 'organizer' : 'staff',
+          ),
+      );
+    },
+  );
+
+  staffScope(
+    (id) => id,
+    (api) => {
+      api.put(
+        '/api/organizer/tournaments/:id/rings/:ring/break',
+        {
+          schema: {
+            summary: 'Announce a break on a ring, or end it. The next call ends it too',
+            params: ringParams,
+            body: breakSchema,
+            response: { 200: doneSchema },
+          },
+        },
+        async ({ params, body }) => {
+          await setBreak(context, params.id, params.ring, body.until);
+          return DONE;
+        },
+      );
+    },
+  );
 }

@@ -3,6 +3,7 @@ import { and, eq } from 'drizzle-orm';
 import type { Context } from '../context';
 import { notify, type Queries } from '../database/engine';
 import { signIns, users, type User } from '../database/schema/accounts';
+import { follows } from '../database/schema/follows';
 import { coachApprovals, ringStaff } from '../database/schema/roles';
 import { alertOnInterest } from '../listeners/alerts';
 import { SIGN_OUT_CHANNEL } from '../listeners/broadcast';
@@ -37,7 +38,14 @@ export async function savePreferences(context: Context, user: User, patch: Prefe
   if (Object.keys(patch).length === 0) return user;
   await context.db.transaction(async (tx) => {
     await tx.update(users).set(patch).where(eq(users.id, user.id));
-    if (patch.leadMinutes || patch.alertTypes) await alertOnInterest(context, tx, user.id);
+    if (!patch.leadMinutes && !patch.alertTypes) return;
+    const followed = await tx.select().from(follows).where(eq(follows.userId, user.id));
+    await alertOnInterest(
+      context,
+      tx,
+      user.id,
+      followed.map(({ boxerId }) => boxerId),
+    );
   });
   return { ...user, ...patch };
 }

@@ -54,7 +54,7 @@ export async function follow(
     .onConflictDoNothing();
   if ((await tx.$count(follows, eq(follows.userId, userId))) > MAX_FOLLOWS)
     throw new Refusal('too_many_follows', `An account follows at most ${MAX_FOLLOWS} boxers.`);
-  await alertOnInterest(context, tx, userId);
+  await alertOnInterest(context, tx, userId, boxerIds);
 }
 
 export async function unfollow({ db }: Context, userId: string, boxerId: string): Promise<void> {

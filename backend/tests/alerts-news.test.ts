@@ -17,7 +17,7 @@ test('a move sends one alert with the old and the new, and saving it again sends
   await site.publish(onePair({ number: 48 }));
   expect(await typesOf(parent)).toEqual(['schedule', 'schedule']);
   expect(await textsOf(parent)).toEqual([
-    'Қасымов Әли: бой перенесён. Было: 10:40, ринг 2. Стало: 11:30, ринг 1. Соперник: Ким Артём.',
+    'Қасымов Әли: бой перенесён. Было: 10:40, ринг 2. Стало: 11:30, ринг 1. Пара №47. Соперник: Ким Артём.',
     expect.stringContaining('Было: 12 марта 2027, 11:30, ринг 1. Стало: 13 марта 2027, 11:30, ринг 1.'),
   ]);
 });
@@ -46,7 +46,7 @@ test('a result, its corrections and its withdrawal each say what they are', asyn
   await site.patchBout(BOUT, { status: 'scheduled' });
   await site.score(BOUT, 'b1');
   expect(await textsOf(red)).toEqual([
-    'Қасымов Әли: победа по очкам. Финал, 1 место. Соперник: Ким Артём.',
+    'Қасымов Әли: победа по очкам. Финал, 1 место. Пара №47. Соперник: Ким Артём.',
     expect.stringContaining('результат исправлен — поражение по очкам'),
     expect.stringContaining('результат исправлен — поражение, бой остановлен рефери (RSC)'),
     expect.stringContaining('результат боя отменён'),
@@ -76,7 +76,7 @@ test('a new round goes to those still in, in one batch with the result that open
   const [result, bracket] = await alertsOf(winner);
   expect(bracket).toMatchObject({ type: 'bracket', boutId: null, categoryId: 't-k1', batch: result.batch });
   expect(bracket.text).toMatch(
-    /^Известны новые пары: до 46 кг.* финал\. 12 марта 2027, 10:20, ринг 1\. Соперник: Қасымов Әли/,
+    /^Известны новые пары: до 46 кг.* финал\. 12 марта 2027, 10:20, ринг 1\. Пара №3\. Соперник: Қасымов Әли/,
   );
   const [earlier, later] = await alertsOf(waiting);
   expect(later.batch).not.toBe(earlier.batch);

@@ -20,7 +20,7 @@ test('acceptance check 5: ten minutes after following, a ring alert names the ri
       type: 'ring',
       boutId: BOUT,
       tournamentId: 't',
-      sentAt: new Date(at('10:10')).toISOString(),
+      sentAt: at('10:10'),
       text: 'Қасымов Әли: бой через 30 мин, в 10:40. Ринг 2 · пара №47. Соперник: Ким Артём.',
     },
   ]);
@@ -132,12 +132,15 @@ test('none is sent for a hidden bout, until the write that makes it public', asy
   expect(await typesOf(parent)).toEqual(['bracket', 'ring']);
 });
 
-test('a withdrawn boxer is not summoned, but the opponent is', async () => {
-  const document = onePair();
-  await site.publish(document);
+test('a withdrawal is told to both sides, and only a summons then brings the opponent to the ring', async () => {
+  await site.publish(onePair());
   const [withdrawn, opponent] = [await follower(site, ['b1']), await follower(site, ['b2'])];
-  Object.assign(document.entries[0], { status: 'withdrawn' });
-  await site.publish(document);
+  await site.organizer.ok.patch('/organizer/tournaments/t/entries/b1', { status: 'withdrawn' });
   await pass(site, '10:10');
-  expect([await typesOf(withdrawn), await typesOf(opponent)]).toEqual([[], ['ring']]);
+  expect([await textsOf(withdrawn), await textsOf(opponent)]).toEqual([
+    ['Қасымов Әли: участие снято, боя не будет. Пара №47. Соперник: Ким Артём.'],
+    ['Ким Артём: соперник снялся, решение объявят судьи. Пара №47. Соперник: Қасымов Әли.'],
+  ]);
+  await site.patchBout(BOUT, { status: 'preparing' });
+  expect([await typesOf(withdrawn), await typesOf(opponent)]).toEqual([['schedule'], ['schedule', 'ring']]);
 });

@@ -145,7 +145,7 @@ test('kept schedules follow results, a new round, a move and a new name', async 
   const document = tournamentOf('s', [lines('s', 4)]);
   await site.publish(document);
   async function expectCurrent() {
-    const all = site.context.catalog.views.get('s').schedule();
+    const all = site.context.catalog.views.get('s').schedule(site.clock.now()).bouts;
     for (const day of ['', '2027-03-12', '2027-03-13'])
       for (const ring of ['', 1, 2])
         expect((await site.guest.ok.get(`/tournaments/s/schedule?day=${day}&ring=${ring}`)).bouts).toEqual(

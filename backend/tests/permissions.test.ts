@@ -110,6 +110,10 @@ const TABLE: Record<string, Row> = {
   'DELETE /roster/{id}': { expected: NOBODY, by: 'coach', path: () => '/roster/b1' },
 
   'PATCH /organizer/bouts/{id}': { ...ofOrganizer('/bouts/t-k1-r1p0', { status: 'preparing' }), by: 'staff' },
+  'PUT /organizer/tournaments/{id}/rings/{ring}/break': {
+    ...ofOrganizer('/tournaments/t/rings/1/break', { until: null }),
+    by: 'staff',
+  },
   'PUT /organizer/tournaments/{id}': ofOrganizer('/tournaments/t', { name: 'Кубок' }),
   'PUT /organizer/clubs/{id}': ofOrganizer('/clubs/barys', { name: 'Барыс-2' }),
   'PUT /organizer/coaches': ofOrganizer('/coaches', { phone: newPhone(), clubId: 'barys', approved: true }),

@@ -86,7 +86,7 @@ test('saving the same result again keeps the version and tells no stream', async
   await site.patchBout('d-k1-r1p1', { status: 'called' });
   await expect
     .poll(() => stream.events.map((event) => event.id ?? event.type))
-    .toEqual(['ping', 'd-k1-r1p1']);
+    .toEqual(['ping', 'd-k1-r1p1', 'standings']);
   stream.close();
 });
 

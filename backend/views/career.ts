@@ -11,14 +11,8 @@ import {
 } from '@boxing/core/wording/boxing';
 import { dateRange } from '@boxing/core/wording/dates';
 import { capitalized, dotted } from '@boxing/core/wording/phrases';
-import {
-  movedText,
-  queueText,
-  resultText,
-  standingHint,
-  startLine,
-  type HallNow,
-} from '@boxing/core/wording/standing';
+import { movedText, queueText, resultText, standingHint } from '@boxing/core/wording/standing';
+import { pauseText, startLine, type HallNow } from '@boxing/core/wording/start';
 import { html, type Html } from './html';
 
 /** Keeps the page small on a hall's poor signal. The app has the rest. */
@@ -35,20 +29,21 @@ function quietLine(phrase: string | null): Html {
 
 function nextBoutLines(t: Translate, bout: NextBout, boxerId: string, hall: HallNow): Html {
   const corner = cornerOf(bout, boxerId);
-  return html`<p class="time">${capitalized(startLine(t, bout, hall))}</p>
-    <h3>${capitalized(dotted(ringAndNumber(t, bout), stageName(t, bout.stage)))}</h3>
-    ${quietLine(dotted(queueText(t, bout), movedText(t, bout, hall)))}
+  return html`<h3>${capitalized(dotted(ringAndNumber(t, bout), stageName(t, bout.stage)))}</h3>
+    ${quietLine(dotted(pauseText(t, bout, hall.now), queueText(t, bout), movedText(t, bout, hall)))}
     <p class="quiet"><b class="${corner}">${capitalized(t(`boxing.corner.${corner}`))}</b></p>
     ${opponentLine(t, bout.opponent)}`;
 }
 
 export function standingSection(t: Translate, { id, standing }: BoxerCard, hall: HallNow): Html {
   const { nextBout, tournament, category, state } = standing;
+  const hint = standingHint(t, standing);
   const entered = state !== 'not_entered' && tournament;
   return html`${entered && html`<h2>${tournament.name}</h2>`}
     <section>
       <p class="pill">${standingName(t, standing)}</p>
-      ${nextBout ? nextBoutLines(t, nextBout, id, hall) : html`<p>${standingHint(t, standing)}</p>`}
+      ${hint ? html`<p>${hint}</p>` : html`<p class="time">${capitalized(startLine(t, nextBout!, hall))}</p>`}
+      ${nextBout && nextBoutLines(t, nextBout, id, hall)}
       ${entered && category && quietLine(categoryName(t, category))}
     </section>`;
 }

@@ -1,10 +1,14 @@
 import type { Bout } from '../schemas/public';
 import type { Translate } from '../texts/translator';
-import { isOver } from '../tournament/bouts';
+import { hallDay } from '../time';
+import { isOver, pairOf } from '../tournament/bouts';
 import type { BoutChange } from '../tournament/difference';
+import type { WriteMoment } from '../tournament/records';
 import type { TournamentView } from '../tournament/view';
 import { outcomeText, placeName, stageName } from '../wording/boxing';
+import type { AwaitedBout, HallNow } from '../wording/start';
 import { aboutBout, type AlertDraft } from './draft';
+import { toldStart } from './due';
 import { boutText, commas, placingText, sentence } from './wording';
 
 type Wording = (t: Translate, boxerId: string) => string;
@@ -21,36 +25,48 @@ function resultNews(view: TournamentView, before: Bout, after: Bout): Wording | 
   };
 }
 
-function scheduleNews(before: Bout, after: Bout, today: string): Wording | undefined {
-  const withDay = before.day !== today || after.day !== today;
+function scheduleNews(
+  before: AwaitedBout,
+  after: AwaitedBout,
+  { now, utcOffset }: HallNow,
+): Wording | undefined {
+  const withDay = [before, after].some(({ day }) => day !== hallDay(now, utcOffset));
+  const placing = (t: Translate, bout: AwaitedBout): string => placingText(t, bout, withDay, now);
   const plainly =
-    (news: 'boxing.boutCancelled' | 'alerts.restored' | 'alerts.placed'): Wording =>
+    (news: 'boxing.boutCancelled' | 'alerts.restored' | 'alerts.placed', bout = after): Wording =>
     (t, boxerId) =>
-      boutText(t, after, boxerId, t(news), after.day ? sentence(placingText(t, after, withDay)) : '');
+      boutText(t, after, boxerId, t(news), bout.day ? sentence(placing(t, bout)) : '');
 
-  if (after.status === 'cancelled' && before.status !== 'cancelled') return plainly('boxing.boutCancelled');
+  if (after.status === 'cancelled' && before.status !== 'cancelled')
+    return plainly('boxing.boutCancelled', before);
   if (isOver(after)) return undefined;
   if (before.status === 'cancelled') return plainly('alerts.restored');
   if (before.day === after.day && before.ring === after.ring && before.plannedAt === after.plannedAt)
     return undefined;
   if (before.day === null && before.ring === null && after.day !== null) return plainly('alerts.placed');
   return (t, boxerId) => {
-    const [was, is] = [placingText(t, before, withDay), placingText(t, after, withDay)];
+    const [was, is] = [placing(t, before), placing(t, after)];
     return boutText(t, after, boxerId, t('alerts.moved'), t('alerts.wasAndIs', { was, is }));
   };
 }
 
 /** The result and schedule alerts of one change to a bout that was public and still is. */
-export function boutNews(view: TournamentView, change: BoutChange, today: string): AlertDraft[] {
+export function boutNews(
+  was: TournamentView,
+  view: TournamentView,
+  change: BoutChange,
+  { now }: WriteMoment,
+): AlertDraft[] {
   const { slotId, before, after } = change;
   if (!before || !after) return [];
   // The winner first: whoever follows both corners reads of the win. A newcomer gets a bracket alert instead.
-  const boxerIds = [after.redBoxerId, after.blueBoxerId]
-    .filter((boxerId) => boxerId === before.redBoxerId || boxerId === before.blueBoxerId)
+  const boxerIds = pairOf(after)
+    .filter((boxerId) => pairOf(before).includes(boxerId))
     .sort((a, b) => Number(b === after.winnerId) - Number(a === after.winnerId));
+  const [awaited, { utcOffset }] = [view.awaited(after, now), view.state.tournament];
   const news = [
     ['result', resultNews(view, before, after)],
-    ['schedule', scheduleNews(before, after, today)],
+    ['schedule', scheduleNews(was.awaited(before, now), awaited, { now, utcOffset })],
   ] as const;
   return news.flatMap(([type, wording]) =>
     wording
@@ -58,6 +74,7 @@ export function boutNews(view: TournamentView, change: BoutChange, today: string
           ...aboutBout(after, boxerId),
           type,
           key: `${type}/${slotId}/${after.version}`,
+          start: toldStart(awaited),
           text: (t: Translate) => wording(t, boxerId),
         }))
       : [],

@@ -1,5 +1,5 @@
-import type { Bout } from '../schemas/public';
 import type { Translate } from '../texts/translator';
+import { pairOf } from '../tournament/bouts';
 import { resolveBracket } from '../tournament/bracket';
 import type { CategoryChange } from '../tournament/difference';
 import { sameValue, type WriteMoment } from '../tournament/records';
@@ -8,16 +8,11 @@ import { openBout } from '../tournament/standing';
 import type { TournamentView } from '../tournament/view';
 import { categoryName, fullName, placeName, stageName } from '../wording/boxing';
 import type { AlertDraft } from './draft';
-import { driftOf, expectedBout } from './timed';
 import { boutText, placingText, sentence } from './wording';
 
 interface Announcement {
   headline: 'drawn' | 'redrawn' | 'newRound' | 'newPair';
   boxerIds: (string | null)[];
-}
-
-function pairOf(bout: Bout): string[] {
-  return [bout.redBoxerId, bout.blueBoxerId];
 }
 
 function announcementOf(view: TournamentView, change: CategoryChange): Announcement {
@@ -29,7 +24,7 @@ function announcementOf(view: TournamentView, change: CategoryChange): Announcem
   if (Math.min(publicRoundsAfter, finalRound) > publicRoundsBefore) return { headline: 'newRound', boxerIds };
   // A corrected winner has changed a pair that was already public.
   const repaired = change.bouts.flatMap(({ before, after }) =>
-    after && !(before && sameValue(pairOf(before), pairOf(after))) ? pairOf(after) : [],
+    after && !(before && sameValue(pairOf(before).sort(), pairOf(after).sort())) ? pairOf(after) : [],
   );
   return { headline: 'newPair', boxerIds: repaired };
 }
@@ -37,9 +32,7 @@ function announcementOf(view: TournamentView, change: CategoryChange): Announcem
 function nextStepText(t: Translate, run: Run, now: number): string {
   const bout = openBout(run);
   if (bout) {
-    // On a ring that is far behind, the planned time alone may have passed already.
-    const expected = expectedBout(run.view, bout, now);
-    const when = bout.day === null ? '' : sentence(placingText(t, driftOf(expected) ? expected : bout, true));
+    const when = bout.day === null ? '' : sentence(placingText(t, run.view.awaited(bout, now), true, now));
     return boutText(t, bout, run.boxerId, stageName(t, bout.stage), when);
   }
   const state = run.alone ? 'no_opponent' : run.path.at(-1)?.kind === 'bye' ? 'bye' : 'awaiting_pairs';

@@ -2,23 +2,25 @@ import type { Bout } from '../schemas/public';
 import type { Translate } from '../texts/translator';
 import type { AlertKind } from '../vocabulary';
 
-/** An alert for the followers of one boxer, before it is known who they are or what language they read. */
+/** An alert for the followers of one boxer, before it is known what language they read. */
 export interface AlertDraft {
   type: AlertKind;
-  /** A user gets one alert per key, ever. Of several drafts with one key, the first that fits is taken. */
+  /**
+   * `<cause>/<subject>/…`, where the subject of an alert about a bout is its `slotId`. A user gets one alert per key,
+   * ever. Of several drafts with one key, the first that fits is taken.
+   */
   key: string;
   boxerId: string;
   tournamentId: string;
   categoryId: string;
   /** `null` opens the category's bracket. */
   boutId: string | null;
-  text(t: Translate): string;
-  /** Timed alerts: it is due to those whose lead time reaches from now to this instant. */
-  leadsTo?: number;
-  /** Timed alerts: the bout's planned time. */
-  plannedAt?: number | null;
-  /** A drift alert: the key of its ring alert, which may set the planned time to measure from, or silence it. */
-  ringKey?: string;
+  /** `null` shows nothing, and only records that an earlier alert has served in its place. */
+  text(t: Translate): string | null;
+  /** The start that it gives. */
+  start?: number | null;
+  /** Just these users, rather than every follower who has its type switched on. */
+  userIds?: string[];
   /** A bracket alert: what it announces. A user who was last told just that is not told again. */
   news?: string;
 }

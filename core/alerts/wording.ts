@@ -1,13 +1,14 @@
-import type { Bout, NextBout } from '../schemas/public';
+import type { Bout } from '../schemas/public';
 import type { Translate } from '../texts/translator';
-import { clockOf, MINUTE } from '../time';
-import { cornerOf, opponentOf } from '../tournament/bouts';
-import { expectedStart } from '../tournament/standing';
+import { clockOf, hallDay, MINUTE } from '../time';
+import { cornerOf, opponentOf, ownTime } from '../tournament/bouts';
+import { upcomingState } from '../tournament/standing';
+import { LEAD_MINUTES } from '../vocabulary';
 import { fullName, ringAndNumber } from '../wording/boxing';
 import { fullDate, timeLeftText } from '../wording/dates';
 import { capitalized } from '../wording/phrases';
-
-export type ExpectedBout = Bout & Pick<NextBout, 'estimatedAt'>;
+import { estimatedClock, pauseText, shownStart, type AwaitedBout, type HallNow } from '../wording/start';
+import type { Warning } from './due';
 
 export function commas(...parts: (string | null | undefined | false)[]): string {
   return parts.filter(Boolean).join(', ');
@@ -17,53 +18,81 @@ export function sentence(phrase: string): string {
   return phrase && `${capitalized(phrase)}.`;
 }
 
-/** The shape of every alert about a bout: whose it is and the news, the details, then the opponent. */
-export function boutText(t: Translate, bout: Bout, boxerId: string, news: string, details: string): string {
+/** "Пара №47." */
+export function numberText(t: Translate, { number }: Bout): string {
+  return sentence(ringAndNumber(t, { ring: null, number }));
+}
+
+function fromCorner(t: Translate, bout: Bout, boxerId: string, news: string, details: string[]): string {
   return [
     t('alerts.about', { boxer: fullName(bout[cornerOf(bout, boxerId)]), news }),
-    details,
+    ...details,
     t('alerts.opponent', { name: fullName(opponentOf(bout, boxerId)) }),
   ]
     .filter(Boolean)
     .join(' ');
 }
 
-/** "примерно в 10:55 (по расписанию 10:40)" */
-function expectedText(t: Translate, { estimatedAt, plannedAt }: ExpectedBout): string {
-  const [estimated, planned] = [estimatedAt, plannedAt].map((at) => at && clockOf(at));
-  const expected = estimated ? t('alerts.around', { time: estimated }) : t('alerts.at', { time: planned! });
-  return estimated && planned && estimated !== planned
-    ? t('alerts.planned', { expected, time: planned })
-    : expected;
+/** The shape of all news about a bout: whose it is and the news, the details, its number, then the opponent. */
+export function boutText(t: Translate, bout: Bout, boxerId: string, news: string, details = ''): string {
+  return fromCorner(t, bout, boxerId, news, [details, numberText(t, bout)]);
+}
+
+/** "примерно в 10:55 (по расписанию 10:40)"; `null` when the estimate adds nothing to the plan. */
+function estimateText(t: Translate, bout: AwaitedBout, now: number): string | null {
+  const [time, planned] = [estimatedClock(bout, now), ownTime(bout)];
+  const expected = time && t('alerts.around', { time });
+  return expected && planned ? t('alerts.planned', { expected, time: clockOf(planned) }) : expected;
 }
 
 /** "13 марта 2027, 10:40, ринг 2". A text outlives the day it was sent on, so it never says "tomorrow". */
-export function placingText(t: Translate, bout: Bout | ExpectedBout, withDay: boolean): string {
-  const { day, ring, plannedAt } = bout;
-  const planned = plannedAt === null ? t('alerts.noTime') : clockOf(plannedAt);
+export function placingText(t: Translate, bout: AwaitedBout, withDay: boolean, now: number): string {
+  const [{ day, ring }, planned] = [bout, ownTime(bout)];
   return commas(
     withDay && day !== null && fullDate(t, day),
-    'estimatedAt' in bout ? expectedText(t, bout) : planned,
+    estimateText(t, bout, now) ?? (planned ? clockOf(planned) : t('alerts.noTime')),
     ring !== null && t('boxing.ring', { ring }),
   );
 }
 
 /** "бой через 25 мин, примерно в 10:55 (по расписанию 10:40)" */
-export function startText(t: Translate, bout: ExpectedBout, now: number): string {
-  const left = (expectedStart(bout) ?? now) - now;
-  if (left < MINUTE / 2) return t('alerts.startsNow');
-  return commas(t('alerts.startsIn', { timeLeft: timeLeftText(t, left) }), expectedText(t, bout));
+function startText(t: Translate, bout: AwaitedBout, { now, utcOffset }: HallNow): string {
+  const start = shownStart(bout, now);
+  const left = start === null ? 0 : Date.parse(start) - now;
+  if (left <= MINUTE) return t('alerts.startsNow');
+  const anotherDay = left > LEAD_MINUTES.max * MINUTE && bout.day !== hallDay(now, utcOffset);
+  return commas(
+    t('alerts.startsIn', { timeLeft: timeLeftText(t, left) }),
+    anotherDay && fullDate(t, bout.day!),
+    estimateText(t, bout, now) ?? t('alerts.at', { time: clockOf(start!) }),
+  );
 }
 
-/** The ring alert as it reads at the instant `now`. The phone's own reminders use it too. */
-export function ringAlertText(t: Translate, bout: ExpectedBout, boxerId: string, now: number): string {
-  // A plan that the secretary has overtaken by hand says nothing about the time left.
-  const preparing = commas(t('alerts.preparing'), bout.estimatedAt !== null && startText(t, bout, now));
+function headline(t: Translate, warning: Warning, bout: AwaitedBout, now: number): string | null {
+  if (bout.status === 'preparing') return t('alerts.preparing');
+  if (warning === 'early' || warning === 'late') return t(`alerts.shifted.${warning}`);
+  const state = warning === 'drift' && upcomingState(bout, now);
+  return state === 'delayed' ? t('alerts.late') : state === 'early' ? t('alerts.early') : null;
+}
+
+/** A warning as it reads at one instant. The phone's own reminders use it too. */
+export function warningText(
+  t: Translate,
+  warning: Warning,
+  bout: AwaitedBout,
+  boxerId: string,
+  hall: HallNow,
+): string {
+  const timed = bout.status === 'scheduled' || bout.estimatedAt !== null;
   const news =
     bout.status === 'called'
       ? t('alerts.called')
-      : bout.status === 'preparing'
-        ? preparing
-        : startText(t, bout, now);
-  return boutText(t, bout, boxerId, news, sentence(ringAndNumber(t, bout)));
+      : commas(headline(t, warning, bout, hall.now), timed && startText(t, bout, hall));
+  return fromCorner(
+    t,
+    bout,
+    boxerId,
+    news,
+    [pauseText(t, bout, hall.now) ?? '', ringAndNumber(t, bout)].map(sentence),
+  );
 }

@@ -1,12 +1,11 @@
-import { hallDay } from '../time';
 import { differenceOf } from '../tournament/difference';
-import { allBouts, type BoutRecord, type TournamentState, type WriteMoment } from '../tournament/records';
-import { queueKey } from '../tournament/rings';
+import { changedRings, type WriteMoment } from '../tournament/records';
 import type { TournamentView } from '../tournament/view';
 import { boutNews } from './bout-news';
 import { bracketNews } from './bracket-news';
 import type { AlertDraft } from './draft';
-import { driftOf, expectedBout, timedAlerts } from './timed';
+import { watchedBouts, type WatchedBout } from './warnings';
+import { undrawnNews, withdrawalNews } from './withdrawal-news';
 
 export interface TournamentWrite {
   before: TournamentView | undefined;
@@ -14,36 +13,27 @@ export interface TournamentWrite {
   moment: WriteMoment;
 }
 
-function boutsChangedIn(one: TournamentState, other: TournamentState): BoutRecord[] {
-  return [...one.categories].flatMap(([id, state]) =>
-    other.categories.get(id) === state ? [] : state.bouts,
-  );
-}
-
-/**
- * The bouts whose timed alerts a write can have made due: those that it changed, and those off their plan on the
- * same rings. The rest are left to the sweep, since each costs a look at all of its followers.
- */
-function stirredBouts({ before, after, moment: { now, revision } }: TournamentWrite): BoutRecord[] {
-  const [was, is] = [before?.state, after.state];
-  if (was?.tournament !== is.tournament || was.entries !== is.entries) return allBouts(is);
-  const touched = new Set([...boutsChangedIn(was, is), ...boutsChangedIn(is, was)].map(queueKey));
-  const isOffPlan = (record: BoutRecord): boolean =>
-    record.movedFrom !== null || driftOf(expectedBout(after, after.present(record), now)) !== null;
-  return allBouts(is).filter(
-    (record) =>
-      record.version === revision || (record.public && touched.has(queueKey(record)) && isOffPlan(record)),
-  );
-}
-
-/** Every alert that a write may raise, in the order in which a parent should read them. */
-export function alertsOfWrite(write: TournamentWrite): AlertDraft[] {
-  const { before, after, moment } = write;
+/** What a write tells every follower, in the order in which a parent should read it. */
+export function newsOfWrite({ before, after, moment }: TournamentWrite): AlertDraft[] {
   const changes = differenceOf(before, after);
-  const today = hallDay(moment.now, after.state.tournament.utcOffset);
+  const brackets = changes.flatMap((change) => bracketNews(after, change, moment));
+  if (!before) return brackets;
   return [
-    ...changes.flatMap(({ bouts }) => bouts.flatMap((change) => boutNews(after, change, today))),
-    ...changes.flatMap((change) => bracketNews(after, change, moment)),
-    ...timedAlerts(after, moment.now, stirredBouts(write)),
+    ...withdrawalNews(before, after, moment),
+    ...changes.flatMap(({ bouts }) => bouts.flatMap((change) => boutNews(before, after, change, moment))),
+    ...changes.flatMap((change) => undrawnNews(change, moment)),
+    ...brackets,
   ];
+}
+
+/** The bouts whose starts a write can have moved: those on the rings that it touched. The rest are left to the sweep. */
+export function boutsStirredBy({ before, after, moment }: TournamentWrite): WatchedBout[] {
+  const [was, is] = [before?.state, after.state];
+  if (was?.tournament !== is.tournament || was.entries !== is.entries) return watchedBouts(after, moment.now);
+  const rings = changedRings(was, is);
+  return watchedBouts(
+    after,
+    moment.now,
+    ({ version, ring }) => version === moment.revision || rings.has(ring!),
+  );
 }

@@ -1,4 +1,5 @@
 import { invalidFields } from '../refusal';
+import { relisted } from '../ring/reorder';
 import {
   boxerFields,
   categoryFields,
@@ -148,14 +149,19 @@ export function applyDocument(
   for (const { after } of changes.categories)
     categories.set(after.id, { category: after, bouts: categories.get(after.id)?.bouts ?? [] });
   const merged = putEntries(
-    { tournament: changes.tournament, categories, entries: stored.state?.entries ?? new Map() },
+    {
+      tournament: changes.tournament,
+      categories,
+      entries: stored.state?.entries ?? new Map(),
+      rings: stored.state?.rings ?? new Map(),
+    },
     changes.entries.map(({ after }) => after),
   );
   const problems = findProblems(changes, merged, stored);
   if (problems.length > 0) throw invalidFields(problems);
 
   return {
-    draft: listBouts(merged, changes.bouts, moment),
+    draft: relisted(merged, listBouts(merged, changes.bouts, moment)),
     clubs: changes.clubs.map(({ after }) => after),
     boxers: changes.boxers.map(({ after }) => after),
     sent,

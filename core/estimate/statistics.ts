@@ -7,9 +7,12 @@ export function quantile(values: readonly number[], share: number): number | nul
   return below + (sorted[Math.ceil(place)]! - below) * (place % 1);
 }
 
+export function mean(values: readonly number[]): number {
+  return values.reduce((sum, value) => sum + value, 0) / values.length;
+}
+
 /** The mean of the middle half, which a stall or a knockout does not move. */
 export function middleMean(values: readonly number[]): number {
   const cut = Math.floor(values.length / 4);
-  const middle = [...values].sort((a, b) => a - b).slice(cut, values.length - cut);
-  return middle.reduce((sum, value) => sum + value, 0) / middle.length;
+  return mean([...values].sort((a, b) => a - b).slice(cut, values.length - cut));
 }

@@ -1,5 +1,5 @@
-import { ringAlertAt } from '../alerts/timed';
-import { ringAlertText } from '../alerts/wording';
+import { ringAlertAt } from '../alerts/due';
+import { warningText } from '../alerts/wording';
 import type { Me, Notice } from '../schemas/account';
 import type { BoxerRow } from '../schemas/public';
 import type { Translate } from '../texts/translator';
@@ -37,8 +37,11 @@ export function remindersOf(t: Translate, { me, boxers, notices, readAt }: Knowl
     const at = bout && ringAlertAt(bout, me.leadMinutes, readAt);
     if (!bout || at === null || at <= readAt || covered.has(bout.id)) continue;
     covered.add(bout.id);
-    const time = momentText(t, readAt, hallNow(standing, at));
-    const text = t('push.reminder', { text: ringAlertText(t, bout, id, at), time });
+    const hall = hallNow(standing, at);
+    const text = t('push.reminder', {
+      text: warningText(t, 'ring', bout, id, hall),
+      time: momentText(t, readAt, hall),
+    });
     reminders.push({ boutId: bout.id, at, text });
   }
   return reminders.sort((a, b) => a.at - b.at).slice(0, MAX_REMINDERS);

@@ -10,12 +10,21 @@ const CLOSE_BOUT = 60 * MINUTE;
 /** A bout and the walk to another ring. */
 const CLASH = 10 * MINUTE;
 
+/** A family's boxers all fit as cards. */
+const CARDS_FOR_ALL = 3;
+/** Of a longer list only the first are cards, so that the lines under them start within a screen or so. */
+const CARDS_OF_MANY = 2;
+
 const RANKS: Record<StandingState, number> = {
   in_ring: 0,
   preparing: 1,
+  queued: 4,
   scheduled: 4,
+  early: 4,
   delayed: 4,
   time_not_set: 5,
+  opponent_withdrawn: 5,
+  awaiting_result: 5,
   awaiting_pairs: 6,
   bye: 6,
   awaiting_draw: 7,
@@ -31,8 +40,8 @@ export function hasFreshResult({ standing: { lastBout } }: BoxerRow, now: number
   return Boolean(lastBout?.finishedAt) && now - Date.parse(lastBout!.finishedAt!) < FRESH_RESULT;
 }
 
-function startOf({ standing: { nextBout } }: BoxerRow): number | null {
-  return nextBout && expectedStart(nextBout);
+function startOf({ standing: { state, nextBout } }: BoxerRow): number | null {
+  return nextBout && state !== 'awaiting_result' ? expectedStart(nextBout) : null;
 }
 
 function rankOf(boxer: BoxerRow, now: number): number {
@@ -58,11 +67,17 @@ export function mostUrgentFirst(boxers: readonly BoxerRow[], now: number): Boxer
     .map(({ boxer }) => boxer);
 }
 
+/** Those of a list, most urgent first, who get a full card. The rest get one line each. */
+export function withFullCards(boxers: readonly BoxerRow[], now: number): BoxerRow[] {
+  if (boxers.length <= CARDS_FOR_ALL) return [...boxers];
+  return boxers.slice(0, CARDS_OF_MANY).filter((boxer) => rankOf(boxer, now) <= RANKS.time_not_set);
+}
+
 /** For each boxer's id, the others who are due at about the same time in another ring of the same tournament. */
 export function clashesOf(boxers: readonly BoxerRow[], now: number): Map<string, BoxerRow[]> {
   const due = boxers.flatMap((boxer) => {
     const bout = boxer.standing.nextBout;
-    const start = bout?.status === 'called' ? now : startOf(boxer);
+    const start = boxer.standing.state === 'in_ring' ? now : startOf(boxer);
     // A start long past and not estimated afresh says nothing about when the bout will be.
     return bout && bout.ring !== null && start !== null && start > now - CLASH
       ? [{ boxer, bout, start }]

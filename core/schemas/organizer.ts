@@ -108,7 +108,19 @@ const outcome = {
   resultType: z.enum(RESULT_TYPES).nullable(),
 };
 
-export const boutPatchSchema = z.object({ ...outcome, ...placement }).partial();
+export const boutPatchSchema = z
+  .object({
+    ...outcome,
+    ...placement,
+    place: z.int().min(1).describe('Its place among the bouts that wait on its ring, where 1 is next'),
+    redCorner: id.describe('The boxer who takes the red corner'),
+    repeatCall: z.boolean().describe('Has the board announce a called bout again'),
+    ifVersion: z.int().describe('Refuses the write unless the bout still has this version'),
+  })
+  .partial();
+
+export const ringParams = z.object({ id, ring: z.coerce.number().int().min(1) });
+export const breakSchema = z.object({ until: z.iso.datetime({ offset: true }).nullable() });
 
 /** A bout as the organizer sees it, public or not. */
 export const organizerBoutSchema = listedBoutFields.extend({

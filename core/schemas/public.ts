@@ -10,7 +10,10 @@ import {
 } from '../vocabulary';
 import { instant } from './fields';
 
-/** Everything that a guest may see. A field that is not listed here is never sent. */
+/**
+ * Everything that a guest may see. A field that is not listed here is never sent. The optional ones are always sent,
+ * but a copy that a phone stored in format 1 lacks them.
+ */
 
 export const clubSchema = z.object({ id: z.string(), name: z.string(), city: z.string() });
 
@@ -27,7 +30,7 @@ export const tournamentSchema = z.object({
 
 export const tournamentDetailSchema = tournamentSchema.extend({
   currentRound: z.int(),
-  /** The days that have public bouts. */
+  /** The days that have bouts, hidden ones included. */
   days: z.array(z.string()),
   boxerCount: z.int(),
 });
@@ -63,6 +66,8 @@ export const boutSchema = z.object({
   day: z.string().nullable(),
   ring: z.int().nullable(),
   plannedAt: instant.nullable(),
+  /** `plannedAt` is the opening of a session, and not this bout's own start. */
+  sharesTime: z.boolean().optional(),
   /** Where the public last saw it, if it has been moved since. */
   movedFrom: z
     .object({ day: z.string().nullable(), ring: z.int().nullable(), plannedAt: instant.nullable() })
@@ -72,20 +77,52 @@ export const boutSchema = z.object({
   blueBoxerId: z.string(),
   winnerId: z.string().nullable(),
   resultType: z.enum(RESULT_TYPES).nullable(),
+  /** Grows each time that the bout is called. */
+  call: z.int().nullable().optional(),
+  /** A called bout is in the ring until then. After that, or with `null`, it awaits its result. */
+  inRingUntil: instant.nullable().optional(),
+  /** Those of its boxers who have withdrawn, while it is not over. */
+  withdrawnIds: z.array(z.string()).optional(),
   finishedAt: instant.nullable(),
   red: cornerSchema,
   blue: cornerSchema,
   category: categorySchema,
 });
 
+const inRing = z
+  .object({ id: z.string(), number: z.int().nullable(), red: cornerSchema, blue: cornerSchema })
+  .nullable();
+
+/** One ring's day as it stands. Every phone is sent it after every bout, so its lists are packed. */
+export const ringQueueSchema = z.object({
+  tournamentId: z.string(),
+  day: z.string(),
+  ring: z.int(),
+  utcOffset: z.string(),
+  over: z.boolean().describe('The day has ended, whatever was left unboxed'),
+  inRing,
+  inRingUntil: instant.nullable(),
+  previousId: z.string().nullable().describe('The bout that finished last'),
+  breakUntil: instant.nullable(),
+  waiting: z
+    .array(z.string().nullable())
+    .describe('The bouts still to be called, the next first; null for a hidden one'),
+  starts: z.array(z.int().nullable()).describe('Their estimated starts, in Unix seconds'),
+  sessions: z
+    .array(z.object({ from: z.int(), opensAt: instant.nullable() }))
+    .describe('The opening, if still to come, of the waiting bouts from each index on'),
+});
+
 const outlook = {
   estimatedAt: instant.nullable(),
-  /** `null` while the bout has no day or ring, and once it is over. */
+  /** `null` while the bout has no day or ring, and once it has left the ring. */
   boutsAhead: z.int().nullable(),
   /** The other pair that is being boxed on this ring. */
-  inRing: z
-    .object({ id: z.string(), number: z.int().nullable(), red: cornerSchema, blue: cornerSchema })
-    .nullable(),
+  inRing,
+  /** The opening of its session, while that is still to come. */
+  opensAt: instant.nullable().optional(),
+  /** The end of the break that its ring is on. */
+  breakUntil: instant.nullable().optional(),
 };
 
 export const nextBoutSchema = boutSchema.extend({ ...outlook, opponent: cornerSchema });
@@ -163,7 +200,10 @@ export const advancingSchema = z.object({
 export const tournamentListSchema = z.object({ tournaments: z.array(tournamentSchema) });
 export const categoryListSchema = z.object({ categories: z.array(categoryRowSchema) });
 /** Sorted by day, ring and running order. */
-export const scheduleSchema = z.object({ bouts: z.array(boutSchema) });
+export const scheduleSchema = z.object({
+  bouts: z.array(boutSchema.extend({ estimatedAt: instant.nullable().optional() })),
+  queues: z.array(ringQueueSchema).optional(),
+});
 export const clubListSchema = z.object({ clubs: z.array(clubSchema) });
 
 export type Club = z.infer<typeof clubSchema>;
@@ -176,6 +216,8 @@ export type Bout = z.infer<typeof boutSchema>;
 export type NextBout = z.infer<typeof nextBoutSchema>;
 export type BoutOutlook = Pick<NextBout, keyof typeof outlook>;
 export type BoutDetail = z.infer<typeof boutDetailSchema>;
+export type RingQueue = z.infer<typeof ringQueueSchema>;
+export type Schedule = z.infer<typeof scheduleSchema>;
 export type Standing = z.infer<typeof standingSchema>;
 export type BoxerRow = z.infer<typeof boxerRowSchema>;
 export type Appearance = z.infer<typeof appearanceSchema>;

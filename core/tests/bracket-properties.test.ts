@@ -106,8 +106,8 @@ test('a round shows only once all earlier ones are over, in every reading of the
     ).toEqual(shown);
     expect(
       desk.view
-        .schedule()
-        .map(({ id }) => id)
+        .schedule(desk.now)
+        .bouts.map(({ id }) => id)
         .sort(),
     ).toEqual(shown);
   });

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { estimateStarts } from '../estimate';
 import { MINUTE } from '../time';
 import { BOUT_STATUSES, RESULT_TYPES } from '../vocabulary';
+import { estimateStarts } from './support/forecast';
 
 // Times are minutes after the ring's planned opening.
 const ms = (minutes) => (minutes === null || minutes === undefined ? null : minutes * MINUTE);

@@ -2,7 +2,8 @@ import { expect, test } from 'vitest';
 import { clashesOf, mostUrgentFirst } from '../following/urgency';
 import { translator } from '../texts/translator';
 import { HOUR } from '../time';
-import { countdownText, ownTimeText, standingHint, startLine } from '../wording/standing';
+import { ownTimeText, standingHint, standingLine } from '../wording/standing';
+import { countdownText, startLine } from '../wording/start';
 import { at, FIRST_DAY } from './support/tournaments';
 
 const t = translator('ru');
@@ -24,6 +25,22 @@ const aBoxer = (id: string, state: string, nextBout = null as never, lastBout: o
 test('an estimate stands beside the planned time, never in its place', () => {
   const line = startLine(t, aBout('10:40', { estimatedAt: at('10:55') }), { now, utcOffset: '+05:00' });
   expect(line).toBe('сегодня ≈\u00A010:55 (по расписанию 10:40)');
+});
+
+test('a pair list gives a rough start, the pair and the opening, and a near start to the minute', () => {
+  const opening = {
+    sharesTime: true,
+    opensAt: at('10:30'),
+    number: 18,
+    blue: { surname: 'Ким' },
+    redBoxerId: 'a',
+  };
+  const lineAt = (time: string) =>
+    standingLine(t, aBoxer('a', 'queued', aBout('10:30', { ...opening, estimatedAt: at(time) })), now);
+  expect(lineAt('12:42')).toBe(
+    'Сегодня ≈\u00A012:40 · ринг 1 · пара №18 · начало боёв в 10:30 · соперник Ким',
+  );
+  expect(lineAt('10:42')).toContain('10:42');
 });
 
 test('a planned time that has passed is not "any moment"', () => {

@@ -46,7 +46,7 @@ test('a boxer with no bout to wait for is told why', () => {
     entries: [{ boxerId: 'gone', status: 'withdrawn' }],
   });
   desk.patch('t-k5-r1p0', { status: 'cancelled' });
-  desk.patch('t-k6-r1p0', { plannedTime: null });
+  desk.patch('t-k6-r1p0', { ring: 2, plannedTime: null });
   expect(['bye', 'alone', 'early', 'gone', 'off', 'untimed'].map((id) => desk.standing(id).state)).toEqual([
     'bye',
     'no_opponent',

@@ -5,6 +5,36 @@ export function isOver({ status }: { status: BoutStatus }): boolean {
   return status === 'finished' || status === 'cancelled';
 }
 
+export function isWaiting({ status }: { status: BoutStatus }): boolean {
+  return status === 'scheduled' || status === 'preparing';
+}
+
+/** Called and never scored, while another pair has been called since or its day has ended. */
+export function awaitsResult(
+  { status, inRingUntil }: Pick<Bout, 'status' | 'inRingUntil'>,
+  now: number,
+): boolean {
+  return (
+    status === 'called' &&
+    inRingUntil !== undefined &&
+    (inRingUntil === null || Date.parse(inRingUntil) <= now)
+  );
+}
+
+/** The bout's planned start, unless that is only the opening that it shares with others. */
+export function ownTime({ plannedAt, sharesTime }: Pick<Bout, 'plannedAt' | 'sharesTime'>): string | null {
+  return sharesTime ? null : plannedAt;
+}
+
+/** Whether this boxer, or without one either of the two, has withdrawn before the bout. */
+export function isWithdrawn({ withdrawnIds = [] }: Pick<Bout, 'withdrawnIds'>, boxerId?: string): boolean {
+  return boxerId === undefined ? withdrawnIds.length > 0 : withdrawnIds.includes(boxerId);
+}
+
+export function pairOf({ redBoxerId, blueBoxerId }: Bout): string[] {
+  return [redBoxerId, blueBoxerId];
+}
+
 /** Called or finished: no other write may hide such a bout or change its pair. */
 export function hasBegun({ status }: { status: BoutStatus }): boolean {
   return status === 'called' || status === 'finished';

@@ -27,10 +27,11 @@ export interface ResolvedBracket {
 function resolveSlot(
   round: number,
   position: number,
-  red: Line,
-  blue: Line,
+  upper: Line,
+  lower: Line,
   stored: BoutRecord | undefined,
 ): Slot {
+  const [red, blue] = stored?.swapped ? [lower, upper] : [upper, lower];
   const slot = { round, position, red, blue, bout: undefined };
   if (red === null || blue === null) return { ...slot, kind: 'bye', advances: red === null ? blue : red };
   if (red === undefined || blue === undefined) return { ...slot, kind: 'pending', advances: undefined };
@@ -81,7 +82,7 @@ function resolve({ category, bouts }: CategoryState): ResolvedBracket {
 
 const resolved = new WeakMap<CategoryState, ResolvedBracket>();
 
-/** Works every pair out from the draw and the results. The winner of position p goes to ⌊p / 2⌋; an even p is red. */
+/** Works every pair out from the draw and the results. The winner of position p goes to ⌊p / 2⌋; an even p is red unless swapped. */
 export function resolveBracket(state: CategoryState): ResolvedBracket {
   if (!resolved.has(state)) resolved.set(state, resolve(state));
   return resolved.get(state)!;

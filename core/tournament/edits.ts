@@ -1,5 +1,5 @@
-import { found, invalidFields, Refusal } from '../refusal';
-import type { BoutPatch } from '../schemas/organizer';
+import { found, Refusal } from '../refusal';
+import { relisted } from '../ring/reorder';
 import { hasBegun } from './bouts';
 import {
   allBouts,
@@ -9,7 +9,6 @@ import {
   type Placement,
   type TournamentRecord,
   type TournamentState,
-  type WriteMoment,
 } from './records';
 import { UNPLACED } from './settle';
 
@@ -19,7 +18,7 @@ export function findBout(state: TournamentState, id: string): BoutRecord | undef
   return allBouts(state).find((bout) => bout.id === id || bout.slotId === id);
 }
 
-function withBout(state: TournamentState, bout: BoutRecord): TournamentState {
+export function withBout(state: TournamentState, bout: BoutRecord): TournamentState {
   const { category, bouts } = state.categories.get(bout.categoryId)!;
   const replaced = bouts.map((other) => (other.slotId === bout.slotId ? bout : other));
   return { ...state, categories: new Map(state.categories).set(category.id, { category, bouts: replaced }) };
@@ -38,49 +37,6 @@ export function placementProblems(
       `${day} is outside the tournament's dates, ${tournament.startDate} to ${tournament.endDate}.`,
     ]);
   return problems;
-}
-
-function outcomeAfter(
-  bout: BoutRecord,
-  patch: BoutPatch,
-): Pick<BoutRecord, 'status' | 'winnerId' | 'resultType'> {
-  const status = patch.status ?? (patch.winnerId ? 'finished' : bout.status);
-  if (!bout.public && (status !== bout.status || patch.winnerId))
-    throw new Refusal(
-      'bout_hidden',
-      `Bout ${bout.id} is not public: its category is unpublished, an earlier round is unfinished, or it has become a bye.`,
-    );
-  if (status !== 'finished') {
-    const extra = (['winnerId', 'resultType'] as const).filter((key) => patch[key]);
-    if (extra.length > 0) throw invalidFields(extra.map((key) => [key, 'Only a finished bout has one.']));
-    return { status, winnerId: null, resultType: null };
-  }
-  const { winnerId = bout.winnerId, resultType = bout.resultType } = patch;
-  if (winnerId !== bout.redBoxerId && winnerId !== bout.blueBoxerId)
-    throw invalidFields([
-      ['winnerId', `A finished bout needs a winner: ${bout.redBoxerId} or ${bout.blueBoxerId}.`],
-    ]);
-  return { status, winnerId, resultType };
-}
-
-export function patchBout(
-  state: TournamentState,
-  id: string,
-  patch: BoutPatch,
-  moment: WriteMoment,
-): TournamentState {
-  const bout = found(findBout(state, id), 'bout');
-  const problems = placementProblems(patch, state.tournament);
-  if (problems.length > 0) throw invalidFields(problems);
-
-  const next = { ...bout, ...patch, ...outcomeAfter(bout, patch) };
-  if (next.status === 'called' && !hasBegun(bout)) next.calledAt = moment.now;
-  if (!hasBegun(next)) next.calledAt = null;
-  if (next.status === 'finished' && bout.finishedAt === null) {
-    next.finishedAt = moment.now;
-    next.finishedIn = moment.revision;
-  }
-  return withBout(state, next);
 }
 
 export function enteredAs(
@@ -117,7 +73,7 @@ export function unlisted(bout: BoutRecord): BoutRecord {
 export function removeBout(state: TournamentState, id: string): TournamentState {
   const bout = found(findBout(state, id), 'bout');
   refuseIfBoxed([bout]);
-  return withBout(state, unlisted(bout));
+  return relisted(state, withBout(state, unlisted(bout)));
 }
 
 export function removeCategory(state: TournamentState, id: string): TournamentState {
@@ -126,7 +82,7 @@ export function removeCategory(state: TournamentState, id: string): TournamentSt
   categories.delete(id);
   const orphans = [...state.entries.values()].filter((entry) => entry.categoryId === id);
   return putEntries(
-    { ...state, categories },
+    relisted(state, { ...state, categories }),
     orphans.map((entry) => ({ ...entry, categoryId: null })),
   );
 }

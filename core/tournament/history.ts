@@ -3,7 +3,7 @@ import { dayOf } from '../time';
 import { compareKnown } from './bouts';
 import type { Run } from './run';
 
-/** A boxer's finished bouts in all tournaments: by day, then by when each first finished. */
+/** A boxer's finished bouts in all tournaments: by day, then by when each finished. */
 export function boutsNewestFirst(runs: Run[]): Bout[] {
   const finished = runs.flatMap(({ view, path }) =>
     path.flatMap(({ bout: record }) => {

@@ -8,6 +8,7 @@ import type { TournamentView } from './view';
 
 export function detailOf(view: TournamentView, now: number): TournamentDetail {
   const bouts = allBouts(view.state).filter((bout) => bout.public);
+  const listed = allBouts(view.state).filter((bout) => bout.public || view.order.turnOf(bout));
   const openRounds = new Set(bouts.filter((bout) => !isOver(bout)).map((bout) => bout.round));
   return {
     ...view.header(now),
@@ -15,7 +16,7 @@ export function detailOf(view: TournamentView, now: number): TournamentDetail {
       openRounds.size > 0
         ? Math.min(...openRounds)
         : Math.max(1, ...new Set(bouts.map((bout) => bout.round))),
-    days: [...new Set(view.schedule().map((bout) => bout.day!))],
+    days: [...new Set(listed.flatMap(({ day }) => day ?? []))].sort(),
     boxerCount: view.participants().size,
   };
 }

@@ -1,4 +1,4 @@
-import type { TournamentState } from './records';
+import type { EntryRecord, TournamentState } from './records';
 
 export interface Participant {
   categoryId: string | null;
@@ -6,6 +6,10 @@ export interface Participant {
   line: number | null;
   withdrawn: boolean;
   weightKg: number | null;
+}
+
+export function hasWithdrawn(entry: EntryRecord | undefined): boolean {
+  return entry?.status === 'withdrawn' || entry?.status === 'rejected';
 }
 
 /** The boxers whom this tournament makes public: those once accepted, and those in a published draw. */
@@ -16,7 +20,7 @@ export function participantsOf(state: TournamentState): Map<string, Participant>
     participants.set(boxerId, {
       categoryId,
       line,
-      withdrawn: entry?.status === 'withdrawn' || entry?.status === 'rejected',
+      withdrawn: hasWithdrawn(entry),
       weightKg: entry ? (entry.weighedKg ?? entry.declaredWeightKg) : null,
     });
   };

@@ -34,8 +34,12 @@ export interface BoutRecord extends ListedBout {
   redBoxerId: string | null;
   blueBoxerId: string | null;
   public: boolean;
+  /** The upper line of the draw takes the blue corner. */
+  swapped: boolean;
+  /** When, and in which write, the bout was last called. */
   calledAt: number | null;
-  /** When, and in which write, the bout first finished. A correction changes neither. */
+  calledIn: number | null;
+  /** When, and in which write, the bout finished. A correction changes neither; boxing it again does. */
   finishedAt: number | null;
   finishedIn: number | null;
   version: number;
@@ -46,11 +50,46 @@ export interface CategoryState {
   bouts: readonly BoutRecord[];
 }
 
+/** What a bout's number and time do not say about its turn. */
+export interface TurnEdit {
+  /** It was placed by hand, and belongs to the session of the neighbour on this side. */
+  joins?: 'previous' | 'next';
+  /** It came from another ring or day, so its number and time mean nothing here. */
+  guest?: true;
+  /** Its time is its alone: untimed bouts that are numbered after it do not follow it. */
+  alone?: true;
+  /** The opening time that it took over when its session's first bout left. */
+  opensAt?: string;
+}
+
+/** How one ring's day departs from its printed list. Bouts are named by `slotId`. */
+export interface DayEdits {
+  /** Gives the bouts that were placed by hand their neighbours. Empty while there are none. */
+  order: string[];
+  turns: Record<string, TurnEdit>;
+}
+
+/** An announced break, in epoch ms. */
+export interface Break {
+  from: number;
+  until: number;
+}
+
+export interface RingRecord {
+  ring: number;
+  /** Oldest first. */
+  breaks: Break[];
+  /** By day. */
+  edits: Record<string, DayEdits>;
+}
+
 export interface TournamentState {
   tournament: TournamentRecord;
   categories: ReadonlyMap<string, CategoryState>;
   /** By boxer. */
   entries: ReadonlyMap<string, EntryRecord>;
+  /** Only rings that have had a break or an edit of their order. */
+  rings: ReadonlyMap<number, RingRecord>;
 }
 
 /** What a write needs from outside. */
@@ -59,6 +98,7 @@ export interface WriteMoment {
   /** Grows with every write, and becomes the `version` of each bout that this one changes. */
   revision: number;
   slotId(categoryId: string, round: number, position: number): string;
+  birthYear(boxerId: string): number;
 }
 
 export function sameValue(a: unknown, b: unknown): boolean {
@@ -71,6 +111,15 @@ export function updated<T extends object>(record: T, changes: Partial<T>): T {
   return keys.every((key) => sameValue(record[key], changes[key])) ? record : { ...record, ...changes };
 }
 
+export function withRing(
+  state: TournamentState,
+  ring: number,
+  changes: (record: RingRecord) => Partial<RingRecord>,
+): TournamentState {
+  const record = state.rings.get(ring) ?? { ring, breaks: [], edits: {} };
+  return { ...state, rings: new Map(state.rings).set(ring, updated(record, changes(record))) };
+}
+
 export function allBouts(state: TournamentState): BoutRecord[] {
   return [...state.categories.values()].flatMap(({ bouts }) => bouts);
 }
@@ -79,4 +128,27 @@ export function allBouts(state: TournamentState): BoutRecord[] {
 export function namedBoxerIds(state: TournamentState): Set<string> {
   const drawn = [...state.categories.values()].flatMap(({ category }) => category.draw);
   return new Set([...state.entries.keys(), ...drawn.filter((boxerId) => boxerId !== null)]);
+}
+
+/** The bouts whose records differ between two states, hidden ones included. */
+export function changedBouts(
+  before: TournamentState | undefined,
+  after: TournamentState,
+): [was: BoutRecord | undefined, is: BoutRecord | undefined][] {
+  const touchedIn = (one: TournamentState | undefined, other: typeof one): Map<string, BoutRecord> =>
+    new Map(
+      [...(one?.categories ?? [])]
+        .flatMap(([id, category]) => (other?.categories.get(id) === category ? [] : category.bouts))
+        .map((bout) => [bout.slotId, bout]),
+    );
+  const [was, is] = [touchedIn(before, after), touchedIn(after, before)];
+  return [...new Set([...was.keys(), ...is.keys()])]
+    .filter((slotId) => was.get(slotId) !== is.get(slotId))
+    .map((slotId) => [was.get(slotId), is.get(slotId)]);
+}
+
+/** The rings on which a write has changed a bout, a break or the order. */
+export function changedRings(before: TournamentState | undefined, after: TournamentState): Set<number> {
+  const edited = [...after.rings.values()].filter((record) => record !== before?.rings.get(record.ring));
+  return new Set([...changedBouts(before, after).flat(), ...edited].flatMap((each) => each?.ring ?? []));
 }

@@ -16,6 +16,7 @@ const UNBOXED = {
   winnerId: null,
   resultType: null,
   calledAt: null,
+  calledIn: null,
   finishedAt: null,
   finishedIn: null,
   movedFrom: null,
@@ -30,7 +31,7 @@ export function blankBout(
   moment: WriteMoment,
 ): BoutRecord {
   const slotId = moment.slotId(categoryId, round, position);
-  const pair = { redBoxerId: null, blueBoxerId: null, public: false };
+  const pair = { redBoxerId: null, blueBoxerId: null, swapped: false, public: false };
   return { slotId, id: slotId, categoryId, round, position, ...UNPLACED, ...UNBOXED, ...pair, version: 0 };
 }
 

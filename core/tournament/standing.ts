@@ -1,28 +1,39 @@
 import type { Bout, NextBout, Standing, Tournament } from '../schemas/public';
 import { addDays, hallDay, MINUTE } from '../time';
 import { DRIFT_MINUTES, type StandingState } from '../vocabulary';
-import { isOver, opponentOf } from './bouts';
+import { awaitsResult, isOver, isWithdrawn, opponentOf, ownTime } from './bouts';
 import { boutsNewestFirst } from './history';
 import type { Run } from './run';
 
 /** How long after its last day a tournament's outcome still stands as the boxer's state. */
 const RECENT_DAYS = 14;
 
-/** When the bout is now expected to start: the estimate, else the plan. */
-export function expectedStart(bout: Pick<NextBout, 'estimatedAt' | 'plannedAt'>): number | null {
-  const instant = bout.estimatedAt ?? bout.plannedAt;
-  return instant === null ? null : Date.parse(instant);
+type Timed = Pick<NextBout, 'estimatedAt' | 'plannedAt' | 'sharesTime' | 'withdrawnIds'>;
+
+/** When the bout is now expected to start: the estimate, else its own time. Nobody boxes a withdrawn opponent. */
+export function expectedStart(bout: Timed): number | null {
+  const instant = bout.estimatedAt ?? ownTime(bout);
+  return instant === null || isWithdrawn(bout) ? null : Date.parse(instant);
+}
+
+/** Which way a start has moved from an earlier word on it, if by enough to tell. */
+export function driftOf(start: number, from: number): 'early' | 'late' | null {
+  if (from - start >= DRIFT_MINUTES.early * MINUTE) return 'early';
+  return start - from >= DRIFT_MINUTES.late * MINUTE ? 'late' : null;
 }
 
 export function upcomingState(
-  bout: Pick<NextBout, 'status' | 'estimatedAt' | 'plannedAt'>,
+  bout: Timed & Pick<Bout, 'status' | 'inRingUntil'>,
   now: number,
 ): StandingState {
-  if (bout.status === 'called') return 'in_ring';
+  if (bout.status === 'called') return awaitsResult(bout, now) ? 'awaiting_result' : 'in_ring';
   if (bout.status === 'preparing') return 'preparing';
-  if (bout.plannedAt === null) return 'time_not_set';
-  const lateBy = Math.max(now, expectedStart(bout)!) - Date.parse(bout.plannedAt);
-  return lateBy >= DRIFT_MINUTES * MINUTE ? 'delayed' : 'scheduled';
+  if (isWithdrawn(bout)) return 'opponent_withdrawn';
+  const [start, planned] = [expectedStart(bout), ownTime(bout)];
+  if (start === null) return 'time_not_set';
+  if (planned === null) return 'queued';
+  const drift = driftOf(Math.max(now, start), Date.parse(planned));
+  return drift === 'late' ? 'delayed' : (drift ?? 'scheduled');
 }
 
 function restingState(run: Run): StandingState {
@@ -70,9 +81,7 @@ export function standingOf(runs: Run[], now: number): Standing {
   const finished = tournament.status === 'finished';
   // Dates alone do not end a bout: a tournament that overruns them keeps its bouts until the organizer closes it.
   const open = run.view.state.tournament.status === 'finished' ? undefined : openBout(run);
-  const nextBout = open
-    ? { ...open, ...run.view.outlook(open, now), opponent: opponentOf(open, run.boxerId) }
-    : null;
+  const nextBout = open ? { ...run.view.awaited(open, now), opponent: opponentOf(open, run.boxerId) } : null;
 
   let state = nextBout ? upcomingState(nextBout, now) : restingState(run);
   if (finished && !nextBout) {

@@ -1,4 +1,8 @@
 import { once, oncePerKey } from '../once';
+import { inQueueOrder, withOutlook } from '../ring/outlook';
+import { publicQueue } from '../ring/public-queue';
+import type { RingDay } from '../ring/ring-days';
+import { RunningOrder, type Queue } from '../ring/running-order';
 import type {
   Bout,
   BoutOutlook,
@@ -6,15 +10,17 @@ import type {
   Category,
   CategoryRow,
   Corner,
+  RingQueue,
+  Schedule,
   Tournament,
 } from '../schemas/public';
 import { hallInstant, plannedInstant } from '../time';
+import { isOver } from './bouts';
 import { resolveBracket, stageOf } from './bracket';
 import { compareCategories } from './categories';
 import { medalsOf } from './medals';
-import { participantsOf, type Participant } from './participants';
+import { hasWithdrawn, participantsOf, type Participant } from './participants';
 import { allBouts, type BoutRecord, type TournamentState } from './records';
-import { compareRunningOrder, queueKey, queuePlaces, ringQueues, type QueuePlace } from './rings';
 import { tournamentStatus } from './status';
 
 /**
@@ -22,11 +28,17 @@ import { tournamentStatus } from './status';
  * hidden round cannot leak. Its parts are worked out on first use and kept; a write makes a new view.
  */
 export class TournamentView {
+  /** Holds hidden bouts too. */
+  readonly order: RunningOrder;
+
   constructor(
     /** Holds hidden bouts too: never reply with it. */
     readonly state: TournamentState,
     readonly corner: (boxerId: string) => Corner,
-  ) {}
+    birthYear: (boxerId: string) => number,
+  ) {
+    this.order = new RunningOrder(state, birthYear);
+  }
 
   get id(): string {
     return this.state.tournament.id;
@@ -65,6 +77,7 @@ export class TournamentView {
     } = record;
     const { utcOffset } = this.state.tournament;
     const [red, blue] = [this.corner(record.redBoxerId!), this.corner(record.blueBoxerId!)];
+    const inRingUntil = this.order.inRingUntil(record);
     return {
       id,
       tournamentId: this.id,
@@ -84,11 +97,17 @@ export class TournamentView {
       blue,
       stage: stageOf(resolveBracket(this.state.categories.get(categoryId)!), round),
       plannedAt: plannedInstant(day, record.plannedTime, utcOffset),
+      sharesTime: record.plannedTime !== null && this.order.turnOf(record)?.plannedAt === null,
       movedFrom: movedFrom && {
         day: movedFrom.day,
         ring: movedFrom.ring,
         plannedAt: plannedInstant(movedFrom.day, movedFrom.plannedTime, utcOffset),
       },
+      call: record.calledIn,
+      inRingUntil: inRingUntil === null ? null : hallInstant(inRingUntil, utcOffset),
+      withdrawnIds: isOver(record)
+        ? []
+        : [red.id, blue.id].filter((each) => hasWithdrawn(this.state.entries.get(each))),
       finishedAt: status === 'finished' ? hallInstant(record.finishedAt!, utcOffset) : null,
       category: this.category(categoryId),
     };
@@ -111,32 +130,46 @@ export class TournamentView {
     };
   });
 
-  /** The public bouts that have a day, by day, ring and running order. */
-  readonly schedule: () => Bout[] = once(() =>
-    allBouts(this.state)
-      .filter((bout) => bout.public && bout.day !== null)
-      .sort(compareRunningOrder)
-      .map(this.present),
-  );
+  /** The public bouts that have a day, by day, ring and running order, and the queues that they stand in. */
+  schedule(now: number, only: { day?: string; ring?: number } = {}): Required<Schedule> {
+    const isWanted = ({ day, ring }: Pick<Bout, 'day' | 'ring'>): boolean =>
+      day === (only.day ?? day) && ring === (only.ring ?? ring);
+    const queues = [...this.order.ringDays().values()].filter(isWanted).map((each) => this.queue(each, now));
+    const bouts = this.listed()
+      .filter(isWanted)
+      .map(this.present)
+      .map((bout) => ({ ...bout, estimatedAt: this.awaited(bout, now).estimatedAt }));
+    return { bouts: inQueueOrder(bouts, queues), queues };
+  }
 
   bout(id: string): Bout | undefined {
     const record = this.records().get(id);
     return record && this.present(record);
   }
 
-  /** How near a public bout is on its ring. */
-  outlook(bout: Bout, now: number): BoutOutlook {
-    const record = this.records().get(bout.id)!;
-    const place = this.placesAt(now)(queueKey(record)).get(record.slotId);
-    const inRing = place?.inRing && this.present(place.inRing);
-    return {
-      estimatedAt: place?.estimatedAt
-        ? hallInstant(Math.ceil(place.estimatedAt / 1000) * 1000, this.state.tournament.utcOffset)
-        : null,
-      boutsAhead: place?.boutsAhead ?? null,
-      inRing: inRing ? { id: inRing.id, number: inRing.number, red: inRing.red, blue: inRing.blue } : null,
-    };
+  slotIdOf({ id }: Bout): string {
+    return this.records().get(id)!.slotId;
   }
+
+  queue(ringDay: RingDay, now: number): RingQueue {
+    const queue = this.order.queueAt(ringDay, now);
+    if (!this.queues.has(queue)) this.queues.set(queue, publicQueue(this, ringDay, queue, now));
+    return this.queues.get(queue)!;
+  }
+
+  /** A public bout with how near it is on its ring. */
+  awaited(bout: Bout, now: number): Bout & BoutOutlook {
+    const ringDay = this.order.ringDayOf(bout);
+    return withOutlook(bout, ringDay && this.queue(ringDay, now));
+  }
+
+  private readonly queues = new WeakMap<Queue, RingQueue>();
+
+  private readonly listed = once(() =>
+    allBouts(this.state)
+      .filter((bout) => bout.public && bout.day !== null)
+      .sort(this.order.compare),
+  );
 
   private readonly records = once(() => {
     const records = new Map<string, BoutRecord>();
@@ -144,22 +177,6 @@ export class TournamentView {
       if (bout.public) records.set(bout.slotId, bout).set(bout.id, bout);
     return records;
   });
-
-  private readonly queues = once(() => ringQueues(this.state));
-
-  private places?: { second: number; ofQueue: (key: string) => Map<string, QueuePlace> };
-
-  /** All readers within one second share the estimates, made for that second's end so that none lies in the past. */
-  private placesAt(now: number): (key: string) => Map<string, QueuePlace> {
-    const second = Math.ceil(now / 1000) * 1000;
-    if (this.places?.second !== second) {
-      const ofQueue = oncePerKey((key: string) =>
-        queuePlaces(this.queues().get(key) ?? [], this.state.tournament.utcOffset, second),
-      );
-      this.places = { second, ofQueue };
-    }
-    return this.places.ofQueue;
-  }
 
   private readonly boxerCounts = once(() => {
     const counts = new Map<string | null, number>();

@@ -1,29 +1,17 @@
-import type { Bout, BoutOutlook, BoxerRow, Standing } from '../schemas/public';
+import type { Bout, BoxerRow, Standing } from '../schemas/public';
 import type { Translate } from '../texts/translator';
-import { clockOf, DAY, dayOf, hallDay, hallInstant, MINUTE } from '../time';
+import { clockOf, dayOf, hallDay, hallInstant } from '../time';
 import { opponentOf } from '../tournament/bouts';
-import { expectedStart } from '../tournament/standing';
 import { DEFAULT_UTC_OFFSET } from '../vocabulary';
-import { outcomeText, stageName, standingName } from './boxing';
-import { dayName, timeLeftText } from './dates';
+import { outcomeText, ringAndNumber, stageName, standingName } from './boxing';
+import { dayName } from './dates';
 import { capitalized, dotted } from './phrases';
+import { estimatedClock, hallDayName, pauseText, startLine, type AwaitedBout, type HallNow } from './start';
 
 /** Phrases come in lower case, for the caller to join and capitalize. `null` means that there is nothing to say. */
 
-export type AwaitedBout = Bout & BoutOutlook;
-
-/** When a standing is read: the server's time, and the hall's offset. */
-export interface HallNow {
-  now: number;
-  utcOffset: string;
-}
-
 export function hallNow({ tournament }: Pick<Standing, 'tournament'>, now: number): HallNow {
   return { now, utcOffset: tournament?.utcOffset ?? DEFAULT_UTC_OFFSET };
-}
-
-export function hallDayName(t: Translate, day: string, { now, utcOffset }: HallNow): string {
-  return dayName(t, day, hallDay(now, utcOffset));
 }
 
 /** "10:43" for an instant of today, else "вчера 10:43". */
@@ -31,37 +19,6 @@ export function momentText(t: Translate, at: number, hall: HallNow): string {
   const instant = hallInstant(at, hall.utcOffset);
   const today = dayOf(instant) === hallDay(hall.now, hall.utcOffset);
   return today ? clockOf(instant) : `${hallDayName(t, dayOf(instant), hall)} ${clockOf(instant)}`;
-}
-
-/** The estimate's clock time, when it says something that the plan does not. */
-export function estimatedClock({ estimatedAt, plannedAt, status }: AwaitedBout): string | null {
-  if (estimatedAt === null || status === 'called') return null;
-  return plannedAt !== null && clockOf(estimatedAt) === clockOf(plannedAt) ? null : clockOf(estimatedAt);
-}
-
-/** "сегодня 10:40", or "сегодня ≈ 10:55 (по расписанию 10:40)": an estimate never hides the plan. */
-export function startLine(t: Translate, bout: AwaitedBout, hall: HallNow): string {
-  const [estimated, planned] = [estimatedClock(bout), bout.plannedAt && clockOf(bout.plannedAt)];
-  const day = bout.day && hallDayName(t, bout.day, hall);
-  if (!estimated && !planned) return dotted(day, t('following.noTime'));
-  const beside = estimated && planned && `(${t('following.plannedAt', { time: planned })})`;
-  return [day, estimated ? `≈\u00A0${estimated}` : planned, beside].filter(Boolean).join(' ');
-}
-
-/** The time to the expected start, while that is worth counting: within a day, and not past. */
-export function timeToStart(bout: AwaitedBout, now: number): number | null {
-  // A plan that the secretary has overtaken by hand says nothing about the time left.
-  const known = bout.status === 'scheduled' || (bout.status === 'preparing' && bout.estimatedAt !== null);
-  const left = known ? (expectedStart(bout) ?? -Infinity) - now : -Infinity;
-  return left > 0 && left < DAY ? left : null;
-}
-
-/** "через 12 мин". A bout is "вот-вот" only when its turn has come, never because its planned time has passed. */
-export function countdownText(t: Translate, bout: AwaitedBout, now: number): string | null {
-  const left = timeToStart(bout, now);
-  if (left !== null && left >= MINUTE / 2) return timeLeftText(t, left);
-  const itsTurn = bout.status === 'preparing' || (bout.status === 'scheduled' && bout.estimatedAt !== null);
-  return itsTurn && (bout.boutsAhead ?? 0) <= 1 ? t('following.anyMoment') : null;
 }
 
 /** "впереди 2 боя" */
@@ -113,14 +70,16 @@ export function decidingBout({ state, lastBout, tournament }: Standing): Bout | 
   return decided && lastBout?.tournamentId === tournament?.id ? lastBout : null;
 }
 
-/** What a state without a next bout means, as a sentence. */
+/** What a state with no start to count down to means, as a sentence. */
 export function standingHint(t: Translate, { state, lastBout }: Standing): string | null {
   switch (state) {
     // Medals show only once the final is over, though a semifinalist's is already sure.
     case 'out':
       return t(lastBout?.stage === 1 ? 'following.hint.bronze' : 'following.hint.out');
     case 'time_not_set':
+    case 'queued':
     case 'scheduled':
+    case 'early':
     case 'delayed':
     case 'preparing':
     case 'in_ring':
@@ -130,7 +89,7 @@ export function standingHint(t: Translate, { state, lastBout }: Standing): strin
   }
 }
 
-/** A whole standing in one line: "Сегодня 10:40 · ринг 2 · соперник Ким", or "1 место · финал: победа по очкам". */
+/** A whole standing in one line: "Сегодня 10:40 · ринг 2 · пара №47 · соперник Ким", or "1 место · финал: победа по очкам". */
 export function standingLine(t: Translate, boxer: Pick<BoxerRow, 'id' | 'standing'>, now: number): string {
   const { standing } = boxer;
   const { state, nextBout, lastBout } = standing;
@@ -141,12 +100,13 @@ export function standingLine(t: Translate, boxer: Pick<BoxerRow, 'id' | 'standin
     const result = resultText(t, lastBout, boxer.id, hall);
     return state === 'out' && decidingBout(standing) ? capitalized(result) : dotted(name, result);
   }
-  const summoned = state === 'in_ring' || state === 'preparing';
+  const timeless = ['in_ring', 'preparing', 'awaiting_result', 'opponent_withdrawn'].includes(state);
   return capitalized(
     dotted(
-      summoned ? name : startLine(t, nextBout, hall),
-      state === 'delayed' && !estimatedClock(nextBout) && name.toLowerCase(),
-      nextBout.ring !== null && t('boxing.ring', { ring: nextBout.ring }),
+      timeless ? name : startLine(t, nextBout, hall),
+      state === 'delayed' && !estimatedClock(nextBout, now) && name.toLowerCase(),
+      ringAndNumber(t, nextBout),
+      pauseText(t, nextBout, now),
       t('following.against', { name: opponentOf(nextBout, boxer.id).surname }),
     ),
   );

@@ -1,4 +1,5 @@
 import type { AlertKind } from '@boxing/core/vocabulary';
+import { sql } from 'drizzle-orm';
 import { bigserial, boolean, index, integer, pgTable, text, unique } from 'drizzle-orm/pg-core';
 import { users } from './accounts';
 import { moment } from './columns';
@@ -12,8 +13,10 @@ export const alerts = pgTable(
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
     key: text('key').notNull(),
+    /** What it is about: for a bout, its `slotId`. */
+    subject: text('subject').generatedAlwaysAs(sql`split_part(key, '/', 2)`),
     type: text('type').$type<AlertKind>().notNull(),
-    /** `null` for a drift alert that was dropped: the row only holds its key. */
+    /** `null` for a warning that an earlier alert has served for: the row only records that. */
     text: text('text'),
     tournamentId: text('tournament_id'),
     categoryId: text('category_id'),
@@ -23,12 +26,12 @@ export const alerts = pgTable(
     /** After this the messenger would mislead, so it no longer carries the alert. */
     staleAt: moment('stale_at').notNull(),
     read: boolean('read').notNull().default(false),
-    /** A timed alert: the bout's planned time when it went. */
-    plannedAt: moment('planned_at'),
+    /** The start that it gave for its bout. */
+    start: moment('planned_at'),
     /** A bracket alert: a digest of what it announced. */
     news: text('news'),
   },
-  (table) => [unique().on(table.userId, table.key), index().on(table.batch)],
+  (table) => [unique().on(table.userId, table.key), index().on(table.batch), index().on(table.subject)],
 );
 
 /** Messages that the gateway has yet to take: one per user and batch of alerts. */

@@ -1,5 +1,5 @@
 import type { TournamentDocument } from '@boxing/core/schemas/organizer';
-import type { Placement } from '@boxing/core/tournament/records';
+import type { Placement, RingRecord } from '@boxing/core/tournament/records';
 import type {
   BoutStatus,
   EntryStatus,
@@ -145,11 +145,26 @@ export const bouts = pgTable(
     redBoxerId: text('red_boxer_id'),
     blueBoxerId: text('blue_boxer_id'),
     public: boolean('public').notNull(),
+    swapped: boolean('swapped').notNull().default(false),
     calledAt: moment('called_at'),
+    calledIn: integer('called_in'),
     finishedAt: moment('finished_at'),
     finishedIn: integer('finished_in'),
     version: integer('version').notNull(),
     updatedAt: moment('updated_at').notNull(),
   },
   (table) => [index().on(table.tournamentId), index().on(table.categoryId), index().on(table.version)],
+);
+
+/** What a ring's running order needs beyond its bouts. */
+export const rings = pgTable(
+  'rings',
+  {
+    tournamentId: tournamentId(),
+    ring: integer('ring').notNull(),
+    breaks: jsonb('breaks').$type<RingRecord['breaks']>().notNull(),
+    edits: jsonb('edits').$type<RingRecord['edits']>().notNull(),
+    revision: integer('revision').notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.tournamentId, table.ring] }), index().on(table.revision)],
 );

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { Inbox, Notice } from '@boxing/core/schemas/account';
 import { translator } from '@boxing/core/texts/translator';
-import { DAY, HOUR } from '@boxing/core/time';
+import { DAY, hallInstant, HOUR } from '@boxing/core/time';
+import { DEFAULT_UTC_OFFSET } from '@boxing/core/vocabulary';
 import { and, desc, eq, isNotNull, isNull, lt, or, sql } from 'drizzle-orm';
+import type { Catalog } from '../../catalog/catalog';
 import type { Context } from '../../context';
 import type { User } from '../../database/schema/accounts';
 import { alerts, deliveries, type Alert } from '../../database/schema/alerts';
@@ -16,9 +18,11 @@ const TEST_ALERTS: Allowance = { name: 'test alerts an hour', limit: 10, periodM
 
 export const isShown = isNotNull(alerts.text);
 
-export function noticeOf(alert: Alert): Notice {
+/** `sentAt` is on the clock of the alert's hall. A test alert has none, and takes `hallId`'s. */
+export function noticeOf({ views }: Catalog, alert: Alert, hallId?: string | null): Notice {
   const { type, boutId, tournamentId, categoryId, read, batch } = alert;
-  const sentAt = new Date(alert.sentAt).toISOString();
+  const hall = views.get(tournamentId ?? hallId ?? '')?.state.tournament;
+  const sentAt = hallInstant(alert.sentAt, hall?.utcOffset ?? DEFAULT_UTC_OFFSET);
   return {
     id: String(alert.id),
     type,
@@ -32,14 +36,18 @@ export function noticeOf(alert: Alert): Notice {
   };
 }
 
-export async function inboxOf({ db }: Context, userId: string): Promise<Inbox> {
+export async function inboxOf({ db, catalog }: Context, userId: string): Promise<Inbox> {
   const rows = await db
     .select()
     .from(alerts)
     .where(and(eq(alerts.userId, userId), isShown))
     .orderBy(desc(alerts.id))
     .limit(INBOX_SIZE);
-  return { notifications: rows.map(noticeOf), unread: rows.filter(({ read }) => !read).length };
+  const latestHall = rows.find(({ tournamentId }) => tournamentId)?.tournamentId;
+  return {
+    notifications: rows.map((alert) => noticeOf(catalog, alert, latestHall)),
+    unread: rows.filter(({ read }) => !read).length,
+  };
 }
 
 export async function markRead({ db }: Context, userId: string, ids: string[] | undefined): Promise<void> {

@@ -1,5 +1,6 @@
 import { applyDocument } from '../../document/apply';
-import { patchBout } from '../../tournament/edits';
+import { withBreak } from '../../ring/breaks';
+import { patchBout } from '../../tournament/patch-bout';
 import { allBouts } from '../../tournament/records';
 import { runOf } from '../../tournament/run';
 import { settle } from '../../tournament/settle';
@@ -11,7 +12,9 @@ import { at } from './tournaments';
 export function deskOf({ id, ...first }) {
   const [clubs, boxers] = [new Map(), new Map()];
   let [state, lastSent, revision] = [undefined, {}, 0];
+  const birthYear = (boxerId) => parseInt(boxers.get(boxerId).birthDate);
   const moment = () => ({
+    birthYear,
     now: desk.now,
     revision: ++revision,
     slotId: (...slot) => `pair-${slot.join('-')}`,
@@ -26,7 +29,7 @@ export function deskOf({ id, ...first }) {
     view: undefined as TournamentView,
     save(draft, when) {
       state = settle(draft, state, when);
-      desk.view = new TournamentView(state, corner);
+      desk.view = new TournamentView(state, corner, birthYear);
     },
     put(document) {
       const when = moment();
@@ -46,6 +49,7 @@ export function deskOf({ id, ...first }) {
       const when = moment();
       desk.save(patchBout(state, boutId, patch, when), when);
     },
+    pause: (ring, until) => desk.save(withBreak(state, ring, until && Date.parse(until), desk.now), moment()),
     score: (boutId, winnerId) => desk.patch(boutId, { status: 'finished', winnerId, resultType: 'points' }),
     records: () => allBouts(state),
     standing: (boxerId) => standingOf([runOf(desk.view, boxerId)], desk.now),

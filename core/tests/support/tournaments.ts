@@ -90,3 +90,18 @@ export function tournamentOf(id: string, draws: (string | null)[][], header: obj
     ...header,
   };
 }
+
+export const listedId = (number: number) => `t-k${number}-r1p0`;
+
+/** Tournament `t` as a pair list on ring 1, where bout n is `r<n>` against `b<n>`. `times` is by number, or for every row. */
+export function pairListOf(count: number, times: Record<number, string | null> | string = { 1: '10:00' }) {
+  const document = tournamentOf(
+    't',
+    lines('', count).map((number) => [`r${number}`, `b${number}`]),
+  );
+  const bouts = document.bouts.map((bout) => ({
+    ...bout,
+    plannedTime: typeof times === 'string' ? times : (times[bout.number] ?? null),
+  }));
+  return { ...document, bouts };
+}

@@ -7,7 +7,13 @@ export interface ModelBout {
   position: number;
   day: string;
   ring: number;
-  plannedTime: string;
+  plannedTime: string | null;
+  /** Orders a ring's bouts: the instant that a timetable would give it. */
+  turn: number;
+  /** How long it takes at an ordinary pace. */
+  minutes: number;
+  postponed?: boolean;
+  pairedAt: number;
   status: string;
   winnerId: string | null;
   resultType: string | null;
@@ -26,16 +32,25 @@ export interface ModelCategory {
   stillIn: string[];
 }
 
-export const plannedAt = ({ day, plannedTime }: ModelBout) => Date.parse(`${day}T${plannedTime}:00+05:00`);
+export const plannedAt = ({ day, plannedTime }: ModelBout) =>
+  plannedTime === null ? null : Date.parse(`${day}T${plannedTime}:00+05:00`);
 export const isOpen = ({ status }: ModelBout) => status !== 'finished' && status !== 'cancelled';
 
 /** The tournament as the secretary's accepted writes leave it. It shares no code with the server's brackets. */
 export class Model {
   readonly bouts: ModelBout[];
   readonly categories: ModelCategory[];
+  readonly withdrawn = new Set<string>();
 
   constructor(plan: Plan) {
-    const unboxed = { status: 'scheduled', winnerId: null, resultType: null, pair: null, heldBy: '' };
+    const unboxed = {
+      status: 'scheduled',
+      winnerId: null,
+      resultType: null,
+      pair: null,
+      heldBy: '',
+      pairedAt: 0,
+    };
     this.bouts = plan.bouts.map((bout) => ({ ...bout, ...unboxed }));
     this.categories = plan.categories.map(({ id }) => ({
       id,
@@ -47,7 +62,7 @@ export class Model {
   }
 
   /** Works out the category's pairs again after a write. */
-  resolve(category: ModelCategory) {
+  resolve(category: ModelCategory, now: number) {
     const own = this.bouts.filter(({ categoryId }) => categoryId === category.id);
     for (const bout of own) bout.pair = null;
     category.round = 0;
@@ -64,7 +79,8 @@ export class Model {
           continue;
         }
         const bout = own.find((each) => each.round === category.round && each.position === position)!;
-        if (bout.heldBy !== `${red} ${blue}`) Object.assign(bout, { status: 'scheduled', winnerId: null });
+        if (bout.heldBy !== `${red} ${blue}`)
+          Object.assign(bout, { status: 'scheduled', winnerId: null, pairedAt: now });
         bout.heldBy = `${red} ${blue}`;
         bout.pair = [red, blue];
         next.push(bout.winnerId);

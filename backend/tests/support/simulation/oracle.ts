@@ -1,3 +1,4 @@
+import { Memory, type Outlook } from './memory';
 import { isOpen, plannedAt, type Model, type ModelBout, type ModelCategory } from './model';
 
 const MINUTE = 60_000;
@@ -13,11 +14,16 @@ export interface Expected {
 export class Fan {
   readonly follows = new Set<string>();
   readonly expected: Expected[] = [];
-  readonly ringAlerts = new Map<string, { at: number; planned: number }>();
-  readonly driftsSpent = new Set<string>();
+  private readonly memories = new Map<string, Memory>();
   readonly lastBracketNews = new Map<string, string>();
 
   constructor(readonly preferences: { leadMinutes: number; alertTypes: string[] }) {}
+
+  memoryOf(boutId: string) {
+    if (!this.memories.has(boutId))
+      this.memories.set(boutId, new Memory(this.preferences.leadMinutes * MINUTE));
+    return this.memories.get(boutId)!;
+  }
 
   wants(type: string) {
     return this.preferences.alertTypes.includes(type);
@@ -32,7 +38,7 @@ export class Oracle {
 
   constructor(
     private readonly model: Model,
-    private readonly estimateOf: (boutId: string) => number | null,
+    private readonly outlookOf: (boutId: string) => Outlook,
   ) {}
 
   /** Makes a write to one category of the model, and notes the alerts that it must raise. */
@@ -40,7 +46,7 @@ export class Oracle {
     const own = this.model.bouts.filter(({ categoryId }) => categoryId === category.id);
     const [was, boutsWere] = structuredClone([category, own] as const);
     change();
-    this.model.resolve(category);
+    this.model.resolve(category, now);
     own.forEach((bout, index) => this.boutChanged(boutsWere[index]!, bout, now));
 
     const redrawn = category.published && (!was.published || String(was.draw) !== String(category.draw));
@@ -53,11 +59,18 @@ export class Oracle {
       category.round,
       current.map((bout) => [bout.pair, plannedAt(bout), bout.ring]),
     ]);
-    for (const fan of this.fansOf(redrawn || category.round > was.round ? category.stillIn : newPairs)) {
+    for (const fan of this.fansOf(
+      this.present(redrawn || category.round > was.round ? category.stillIn : newPairs),
+    )) {
       if (!fan.wants('bracket') || fan.lastBracketNews.get(category.id) === news) continue;
       fan.lastBracketNews.set(category.id, news);
       fan.expected.push({ type: 'bracket', about: category.id, at: now });
     }
+  }
+
+  withdraw(bout: ModelBout, boxerId: string, now: number) {
+    this.model.withdrawn.add(boxerId);
+    for (const fan of this.fansOf(bout.pair!)) this.news(fan, 'schedule', bout, now);
   }
 
   /** Notes the ring and drift alerts that are due at this instant. */
@@ -66,29 +79,24 @@ export class Oracle {
     for (const bout of this.model.bouts) {
       if (!bout.pair) continue;
       this.publicAt.set(bout.id, (this.publicAt.get(bout.id) ?? new Set<number>()).add(now));
-      if (!isOpen(bout) || bout.day < today) continue;
-      const planned = plannedAt(bout);
-      const start = this.estimateOf(bout.id) ?? planned;
-      const noLeadReaches = bout.status === 'scheduled' && Math.min(planned, start) > now + 120 * MINUTE;
-      if (!noLeadReaches) for (const fan of this.fansOf(bout.pair)) this.timed(fan, bout, start, now);
+      if (!isOpen(bout) || bout.day !== today) continue;
+      const outlook = this.outlookOf(bout.id);
+      for (const fan of this.fansOf(this.present(bout.pair))) this.timed(fan, bout, outlook, now);
     }
   }
 
-  private timed(fan: Fan, bout: ModelBout, start: number, now: number) {
-    const [lead, planned] = [fan.preferences.leadMinutes * MINUTE, plannedAt(bout)];
-    const summoned = bout.status !== 'scheduled' || now >= planned - lead;
-    if (summoned && fan.wants('ring') && !fan.ringAlerts.has(bout.id)) {
-      fan.ringAlerts.set(bout.id, { at: now, planned });
+  private timed(fan: Fan, bout: ModelBout, outlook: Outlook, now: number) {
+    const [{ planned, start, isNext }, memory] = [outlook, fan.memoryOf(bout.id)];
+    const inLead = start !== null && now >= (planned ?? start) - fan.preferences.leadMinutes * MINUTE;
+    const summoned = bout.status !== 'scheduled' || inLead || (isNext && planned === null);
+    if (summoned && fan.wants('ring') && !memory.ringAlertSent) {
+      memory.ringAlertSent = true;
+      memory.tell(now, start ?? now, true);
       fan.expected.push({ type: 'ring', about: bout.id, at: now });
+    } else if (bout.status !== 'called' && (fan.wants('ring') || fan.wants('schedule'))) {
+      if (memory.takeDrift(outlook, bout.status === 'preparing', now))
+        fan.expected.push({ type: 'schedule', about: bout.id, at: now, drift: true });
     }
-
-    const ringAlert = fan.ringAlerts.get(bout.id);
-    if (bout.status === 'called' || !(fan.wants('ring') || fan.wants('schedule'))) return;
-    if (Math.abs(start - (ringAlert?.planned ?? planned)) < 15 * MINUTE || now < start - lead) return;
-    if (fan.driftsSpent.has(`${bout.id} ${planned}`)) return;
-    fan.driftsSpent.add(`${bout.id} ${planned}`);
-    if (!ringAlert || now - ringAlert.at >= 10 * MINUTE)
-      fan.expected.push({ type: 'schedule', about: bout.id, at: now, drift: true });
   }
 
   private boutChanged(was: ModelBout, is: ModelBout, now: number) {
@@ -99,8 +107,17 @@ export class Oracle {
       schedule: isOpen(is) ? moved || was.status === 'cancelled' : is.status === 'cancelled' && isOpen(was),
     };
     for (const fan of this.fansOf(is.pair.filter((boxerId) => was.pair!.includes(boxerId))))
-      for (const [type, happened] of Object.entries(raised))
-        if (happened && fan.wants(type)) fan.expected.push({ type, about: is.id, at: now });
+      for (const [type, happened] of Object.entries(raised)) if (happened) this.news(fan, type, is, now);
+  }
+
+  private news(fan: Fan, type: string, { id }: ModelBout, now: number) {
+    if (!fan.wants(type)) return;
+    fan.expected.push({ type, about: id, at: now });
+    if (type === 'schedule') fan.memoryOf(id).tell(now, this.outlookOf(id).start ?? Infinity, false);
+  }
+
+  private present(boxerIds: string[]) {
+    return boxerIds.filter((boxerId) => !this.model.withdrawn.has(boxerId));
   }
 
   private fansOf(boxerIds: string[]) {

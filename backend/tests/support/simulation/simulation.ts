@@ -1,11 +1,14 @@
+import { toldStart } from '@boxing/core/alerts/due';
+import { UNFORESEEN } from '@boxing/core/estimate';
 import { at, FIRST_DAY } from '@boxing/core/tests/support/tournaments';
 import { addDays, MINUTE } from '@boxing/core/time';
+import { ownTime } from '@boxing/core/tournament/bouts';
 import { ALERT_TYPES } from '@boxing/core/vocabulary';
 import type { Engine } from '../../../database/engine';
 import { clientOf, startSite, type Site } from '../site';
-import { isOpen, Model, plannedAt, type ModelBout } from './model';
+import { isOpen, Model, type ModelBout } from './model';
 import { Fan, Oracle } from './oracle';
-import { hallClock, luckOf, planOf, type Plan } from './plan';
+import { hallClock, luckOf, planOf, TIMED_RING, type Plan } from './plan';
 import { HABITS, Ring, type Hall } from './ring';
 
 export interface Size {
@@ -22,7 +25,18 @@ export class Simulation implements Hall {
   readonly model;
   readonly oracle;
   readonly trueStarts = new Map<string, number>();
-  readonly counts = { writes: 0, repeats: 0, moves: 0, corrections: 0, refollows: 0, restarts: 0 };
+  readonly outOfTurn = new Set<string>();
+  readonly counts = {
+    writes: 0,
+    breaks: 0,
+    reorderings: 0,
+    withdrawals: 0,
+    repeats: 0,
+    moves: 0,
+    corrections: 0,
+    refollows: 0,
+    restarts: 0,
+  };
   private readonly plan: Plan;
   private readonly tokens = new Map<Fan, string>();
   private site!: Site;
@@ -37,8 +51,14 @@ export class Simulation implements Hall {
     this.model = new Model(this.plan);
     this.oracle = new Oracle(this.model, (boutId) => {
       const view = this.site.context.catalog.views.get('t')!;
-      const { estimatedAt } = view.outlook(view.bout(boutId)!, this.now);
-      return estimatedAt === null ? null : Date.parse(estimatedAt);
+      const bout = view.awaited(view.bout(boutId)!, this.now);
+      const { waiting } = view.order.queueAt(view.order.ringDayOf(bout)!, this.now);
+      const planned = ownTime(bout);
+      return {
+        ...(waiting.find(({ turn }) => turn.bout.id === boutId) ?? UNFORESEEN),
+        planned: planned === null ? null : Date.parse(planned),
+        start: toldStart(bout),
+      };
     });
   }
 
@@ -79,6 +99,13 @@ export class Simulation implements Hall {
     this.oracle.look(this.now);
     if (this.luck.chance(0.1)) await send().then(() => (this.counts.repeats += 1));
     return true;
+  }
+
+  async announceBreak(ring: number, until: number) {
+    await this.site.organizer.ok.put(`/organizer/tournaments/t/rings/${ring}/break`, {
+      until: new Date(until),
+    });
+    this.oracle.look(this.now);
   }
 
   private async start() {
@@ -132,7 +159,7 @@ export class Simulation implements Hall {
       return new Ring(this, ring + 1, HABITS[(index * size.rings + ring) % HABITS.length]!, opening);
     });
     const today = () => this.model.bouts.filter((bout) => bout.day === day);
-    const length = Math.max(...today().map(plannedAt)) - opening;
+    const length = Math.max(...today().map(({ turn }) => turn)) - opening;
     const restarts = Array.from({ length: size.restartsPerDay }, () => opening + luck.between(0, length));
 
     this.now = opening - 121 * MINUTE;
@@ -154,15 +181,34 @@ export class Simulation implements Hall {
     }
   }
 
-  /** What goes on around the rings: moves, the whole document sent again, and following anew. */
+  /** A pair list's bout may go to the end of the other list. Any may be postponed to a time, on any ring. */
+  private async move(bout: ModelBout, today: ModelBout[]) {
+    const ring = Math.ceil(this.luck.between(0, this.size.rings));
+    const joinsEnd = bout.plannedTime === null && ring !== bout.ring && ring !== TIMED_RING;
+    const turn = joinsEnd
+      ? Math.max(...today.filter((other) => other.ring === ring).map((other) => other.turn)) + 1
+      : Math.max(this.now, bout.turn) + this.luck.pick([5, 25, 60]) * MINUTE;
+    const time = joinsEnd ? {} : { plannedTime: hallClock(turn), postponed: true };
+    if (await this.patch(bout, { ring, turn, ...time })) this.counts.moves += 1;
+  }
+
+  private async withdraw(bout: ModelBout, boxerId: string) {
+    if (this.model.withdrawn.has(boxerId)) return;
+    await this.site.organizer.ok.patch(`/organizer/tournaments/t/entries/${boxerId}`, {
+      status: 'withdrawn',
+    });
+    this.oracle.withdraw(bout, boxerId, this.now);
+    this.oracle.look(this.now);
+    this.counts.withdrawals += 1;
+  }
+
+  /** What goes on around the rings: moves, withdrawals, the whole document sent again, and following anew. */
   private async meddle(bouts: ModelBout[]) {
     const { luck, counts } = this;
     const bout = luck.pick(bouts);
-    if (luck.chance(0.06) && bout.status === 'scheduled' && !this.trueStarts.has(bout.id)) {
-      const plannedTime = hallClock(Math.max(this.now, plannedAt(bout)) + luck.pick([5, 25, 60]) * MINUTE);
-      const ring = Math.ceil(luck.between(0, this.size.rings));
-      if (await this.patch(bout, { plannedTime, ring })) counts.moves += 1;
-    }
+    const waits = bout.status === 'scheduled' && !this.trueStarts.has(bout.id);
+    if (waits && luck.chance(0.06)) await this.move(bout, bouts);
+    if (waits && bout.pair && luck.chance(0.02)) await this.withdraw(bout, luck.pick(bout.pair));
     if (luck.chance(0.01)) await this.publish().then(() => (counts.repeats += 1));
     if (luck.chance(0.05) && bout.pair) {
       const fan = luck.pick(this.oracle.fans.filter(({ preferences }) => preferences.leadMinutes !== 30));

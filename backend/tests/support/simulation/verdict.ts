@@ -1,10 +1,16 @@
+import { LEAD_MINUTES } from '@boxing/core/vocabulary';
 import type { Engine } from '../../../database/engine';
 import { Simulation, type Size } from './simulation';
 
 /** Runs a simulation and holds what each user got against the oracle, alert by alert and to the minute. */
 export async function simulate(engine: Engine, size: Size) {
   const simulation = new Simulation(engine, size);
-  const faults = { missed: [] as string[], surplus: [] as string[], forHiddenBouts: [] as string[] };
+  const faults = {
+    missed: [] as string[],
+    surplus: [] as string[],
+    forHiddenBouts: [] as string[],
+    firstWarnedByTheCall: [] as string[],
+  };
   const name = (type: string, about: string, at: number) => `${type} ${about} ${new Date(at).toISOString()}`;
 
   for (const [fan, received] of await simulation.run()) {
@@ -17,6 +23,17 @@ export async function simulate(engine: Engine, size: Size) {
         faults.forHiddenBouts.push(alert);
     }
     faults.missed.push(...owed);
+    // A parent follows one child from the start, with the default settings.
+    if (fan.preferences.leadMinutes !== LEAD_MINUTES.default) continue;
+    for (const { id, pair } of simulation.model.bouts) {
+      const start = simulation.trueStarts.get(id);
+      if (!start || simulation.outOfTurn.has(id) || !pair?.some((boxerId) => fan.follows.has(boxerId)))
+        continue;
+      const warned = fan.expected.some(
+        ({ type, drift, about, at }) => about === id && (type === 'ring' || drift) && at < start,
+      );
+      if (!warned) faults.firstWarnedByTheCall.push(name('call', id, start));
+    }
   }
 
   const { counts, oracle, trueStarts } = simulation;
