@@ -34,7 +34,7 @@ export interface Expected<T> {
   start: number | null;
   /** The opening of its session, while the ring has not begun that session. */
   opensAt: number | null;
-  /** The ring is running, and takes this pair as soon as it is free. */
+  /** The ring is running, and may take this pair as soon as it is free. */
   isNext: boolean;
   /** The start slides with the clock, because a mark is overdue. */
   stalled: boolean;
@@ -71,14 +71,20 @@ function freeAt({ last, changeover }: History, lengthOf: (bout: Nominal) => numb
   return last.status === 'called' ? last.calledAt! + lengthOf(last) : last.finishedAt! + changeover;
 }
 
-/** Takes the next pair off `waiting`: the first, unless a pair list has reached the time that another was moved to. */
-function takeNext<T extends QueuedBout>(waiting: T[], at: number): T {
-  const { inPairList, status } = waiting[0]!;
-  const due =
-    inPairList && status !== 'preparing'
-      ? waiting.findIndex(({ movedTo }) => (movedTo ?? Infinity) <= at)
-      : 0;
-  return waiting.splice(Math.max(0, due), 1)[0]!;
+/** Which waiting pair the ring takes at `at`: the first, except that one that was moved to a time goes by the clock. */
+function nextIndex(
+  waiting: readonly QueuedBout[],
+  at: number,
+  heldUntil: (bout: QueuedBout) => number,
+): number {
+  const first = waiting[0]!;
+  const [from, until] = [Math.max(at, first.sessionAt ?? at), heldUntil(first)];
+  if (first.status === 'preparing' || (!first.inPairList && until <= from)) return 0;
+  const due = waiting.findIndex((bout) => bout.movedTo !== null && heldUntil(bout) <= from);
+  if (due >= 0 || until <= from) return Math.max(0, due);
+  const fitsBefore = ({ movedTo, sessionAt, length }: QueuedBout): boolean =>
+    movedTo === null && Math.max(from, sessionAt ?? from) + length / 2 < until;
+  return Math.max(0, waiting.findIndex(fitsBefore));
 }
 
 /**
@@ -103,12 +109,14 @@ export function forecast<T extends QueuedBout>(
   const undisturbed = !history && !opensLate && resumesAt === null && !waiting.some(({ placed }) => placed);
   const unmarked = history?.unmarked ?? (opensLate ? 0 : 1);
   const idle = history?.last.status === 'finished' && unmarked === 0;
+  const heldUntil = ({ movedTo }: QueuedBout): number =>
+    (movedTo ?? -Infinity) - (history?.beforeMovedTime ?? 0);
 
   let next = Math.max(history ? freeAt(history, lengthOf) : -Infinity, resumesAt ?? -Infinity);
-  let [ahead, running, stalled] = [0, history !== null && (resumesAt ?? now) <= now, false];
+  let [ahead, held, running, stalled] = [0, 0, history !== null && (resumesAt ?? now) <= now, false];
   const expected: Expected<T>[] = [];
   while (waiting.length > 0) {
-    const turn = takeNext(waiting, next);
+    const turn = waiting.splice(nextIndex(waiting, next, heldUntil), 1)[0]!;
     const unopened = turn.sessionAt !== null && turn.sessionAt > (history?.sessionAt ?? -Infinity);
     const opensAt = unopened ? turn.sessionAt : null;
     if (turn.forfeited) {
@@ -117,10 +125,9 @@ export function forecast<T extends QueuedBout>(
     }
     // A break soaks up a delay, and is not cut short for a ring that runs early.
     const summonedEarly = turn.movedTo !== null && turn.status === 'preparing';
-    const movedTo = history?.keepsMovedTimes === false ? null : turn.movedTo;
-    const notBefore = summonedEarly ? -Infinity : Math.max(opensAt ?? -Infinity, movedTo ?? -Infinity);
+    const notBefore = summonedEarly ? -Infinity : Math.max(opensAt ?? -Infinity, heldUntil(turn));
     const opens = notBefore > next;
-    if (opens) [next, running, stalled] = [notBefore, false, false];
+    if (opens) [next, running, stalled] = [notBefore, running && notBefore !== opensAt, false];
     // The first bout whose start would surely have been marked has not started: a stall pushes it, and all after it.
     const earliest = idle
       ? now
@@ -132,7 +139,8 @@ export function forecast<T extends QueuedBout>(
       turn,
       start: known ? Math.ceil(Math.max(next, now) / 1000) * 1000 : null,
       opensAt,
-      isNext: running && ahead <= Math.min(unmarked, 1),
+      // Pairs that wait for a time drop behind if the ring frees early, so the order is in doubt for one more.
+      isNext: running && !opens && ahead - held <= unmarked + Math.min(held, 1),
       stalled,
       mayBeBoxing: ahead < unmarked && next <= now,
     });
@@ -140,6 +148,7 @@ export function forecast<T extends QueuedBout>(
     if (isPassedOver(turn)) continue;
     next += lengthOf(turn) * (opens && turn.inPairList ? experience.openerShare : 1);
     ahead += 1;
+    if (heldUntil(turn) > now) held += 1;
   }
   return expected;
 }

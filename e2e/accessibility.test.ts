@@ -86,9 +86,11 @@ const TOURS: Record<string, [path: string, ...Step[]][]> = {
       press(/^Результат/),
       'Как закончился бой',
       press(/угол/, 'radio'),
-      press('Записать результат'),
+      press('Отменить бой'),
       'Подтвердить',
     ],
+    ['/tournaments/cup/board/1', press(/^Порядок и углы/), 'Поменять углы'],
+    ['/tournaments/cup/board/1', press('Перерыв'), 'Объявить перерыв'],
   ],
 };
 

@@ -11,7 +11,7 @@ test('a surname typed in Latin finds the boxer, and the row follows the result l
   await site.publish(tournamentOf('cup', [lines('b', 4)]));
   const page = await open('/search');
   await fieldOf(page).pressSequentially('Umirzakov');
-  await seeText(page, 'Сегодня 10:10 · ринг 1 · соперник Иванов');
+  await seeText(page, 'Сегодня 10:10 · ринг 1 · пара №2 · соперник Иванов');
   expect(await fieldOf(page).inputValue()).toBe('Umirzakov');
   expect(await hasFocus(fieldOf(page))).toBe(true);
   expect(await accessibilityProblems(page)).toEqual([]);

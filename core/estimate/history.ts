@@ -16,8 +16,8 @@ export interface History {
   markedAt: number;
   /** The opening of the session that is being boxed. */
   sessionAt: number | null;
-  /** False once a moved bout has come before its new time, as happens when a whole timetable was shifted. */
-  keepsMovedTimes: boolean;
+  /** How far the last bout came before the time that it was moved to, as when a whole timetable was shifted. */
+  beforeMovedTime: number;
   /** The waiting bouts that the ring has boxed on without. */
   passedOver: Set<QueuedBout>;
   /** The usual time from a result to the next call. */
@@ -87,6 +87,7 @@ function timingsOf(boxed: readonly QueuedBout[], marks: readonly Mark[], breaks:
     const from = marks[index]!;
     if (interrupted(breaks, from.at, to.at) || from.sessionAt !== to.sessionAt) return [];
     const between = boxed.slice(from.done, to.done);
+    if (between.some(({ movedTo }) => (movedTo ?? -Infinity) > from.at)) return [];
     const nominal = between.reduce((sum, bout) => sum + bout.length, 0);
     return between.map(({ group }) => ({ group, pace: (to.at - from.at) / nominal }));
   });
@@ -150,7 +151,7 @@ export function readHistory(queue: readonly QueuedBout[], breaks: readonly Break
     last,
     markedAt: last.status === 'called' ? last.calledAt! : last.finishedAt!,
     sessionAt: sessionOf(queue, boxed),
-    keepsMovedTimes: seenAt(last) >= (last.movedTo ?? -Infinity),
+    beforeMovedTime: last.allotted === null ? 0 : Math.max(0, (last.movedTo ?? -Infinity) - seenAt(last)),
     passedOver: passedOver(queue, boxed),
     changeover: changeoverOf(boxed, breaks),
     unmarked: startOf(last) === null ? Math.max(...marks.slice(-HABIT).map((mark) => mark.entered)) : 0,

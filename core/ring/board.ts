@@ -12,12 +12,12 @@ export interface RingBoard {
 }
 
 /** The first of a ring's days that has a pair still to call. */
-export function currentQueue(queues: readonly RingQueue[] = []): RingQueue | undefined {
+export function currentQueue(queues: readonly RingQueue[]): RingQueue | undefined {
   return queues.find(({ over, waiting }) => !over && waiting.length > 0);
 }
 
 /** What a ring's board shows, from the ring's schedule of all days. */
-export function boardOf({ bouts, queues = [] }: Schedule, today: string): RingBoard {
+export function boardOf({ bouts, queues }: Schedule, today: string): RingBoard {
   const byId = (id: string | null | undefined): Bout | undefined => bouts.find((bout) => bout.id === id);
   const current = currentQueue(queues);
   return {

@@ -1,4 +1,4 @@
-import type { Bout, BoutOutlook, RingQueue } from '../schemas/public';
+import type { Bout, BoutOutlook, RingQueue, Schedule } from '../schemas/public';
 import { hallInstant } from '../time';
 import { isOver } from '../tournament/bouts';
 
@@ -50,4 +50,14 @@ export function inQueueOrder<B extends Bout>(bouts: readonly B[], queues: readon
       .forEach((bout, index) => (ordered[rows[index]!] = bout));
   }
   return ordered;
+}
+
+/** A schedule's bouts as its queues now have them, which a stream may have changed since the list was read. */
+export function awaitedBouts({ bouts, queues }: Schedule): (Bout & BoutOutlook)[] {
+  return inQueueOrder(bouts, queues).map((bout) =>
+    withOutlook(
+      bout,
+      queues.find((queue) => isQueueOf(queue, bout)),
+    ),
+  );
 }

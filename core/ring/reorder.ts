@@ -27,12 +27,13 @@ function withEdits(
   state: TournamentState,
   place: Place,
   turns: [slotId: string, edit: TurnEdit][],
+  vacated = editsOf(state, place).vacated,
 ): TournamentState {
   const edited = turns.filter(([, edit]) => Object.keys(edit).length > 0);
-  if (edited.length === 0 && editsOf(state, place) === NO_EDITS) return state;
+  if (edited.length + vacated.length === 0 && editsOf(state, place) === NO_EDITS) return state;
   const order = edited.some(([, { joins }]) => joins) ? turns.map(([slotId]) => slotId) : [];
   return withRing(state, place.ring, ({ edits }) => ({
-    edits: { ...edits, [place.day]: { order, turns: Object.fromEntries(edited) } },
+    edits: { ...edits, [place.day]: { order, turns: Object.fromEntries(edited), vacated } },
   }));
 }
 
@@ -67,12 +68,28 @@ class Relisting {
     const ringDays = ringDaysOf(this.after);
     return [...this.places].reduce((state, [key, place]) => {
       const bouts = [...(ringDays.get(key)?.bouts ?? [])].sort(byNumber);
-      return withEdits(state, place, [...this.editsAfter(this.oldTurns.get(key)!, bouts)]);
+      const old = this.oldTurns.get(key)!;
+      return withEdits(
+        state,
+        place,
+        [...this.editsAfter(old, bouts)],
+        this.vacatedAfter(old, editsOf(state, place)),
+      );
     }, this.after);
   }
 
   private changed(slotId: string): boolean {
     return !sameListing(this.was.get(slotId), this.is.get(slotId));
+  }
+
+  /** A changed list is a new programme, and its gaps are meant. */
+  private vacatedAfter(old: Turn[], { vacated }: DayEdits): string[] {
+    if (!this.single) return [];
+    const left = old.filter(
+      ({ bout, edit, allotted, plannedAt, sessionAt }) =>
+        this.changed(bout.slotId) && allotted !== null && plannedAt !== sessionAt && !edit.alone,
+    );
+    return [...new Set([...vacated, ...left.map(({ bout }) => bout.plannedTime!)])];
   }
 
   private editsAfter(old: Turn[], bouts: BoutRecord[]): Map<string, TurnEdit> {
@@ -107,7 +124,7 @@ class Relisting {
     const is = this.is.get(was.slotId);
     return (
       this.changed(was.slotId) &&
-      (!is || ringDayKey(is) !== ringDayKey(was) || is.plannedTime === was.plannedTime)
+      (!is || ringDayKey(is) !== ringDayKey(was) || is.plannedTime === (was.plannedTime ?? is.plannedTime))
     );
   }
 
@@ -117,7 +134,7 @@ class Relisting {
     if (!was || !from) return undefined;
     const arrives = ringDayKey(was) !== ringDayKey(bout);
     const numbered = this.single?.numbered ?? was.number !== bout.number;
-    const led = from.some(({ leaderId }) => leaderId === bout.slotId);
+    const led = was.plannedTime !== null && from.some(({ leaderId }) => leaderId === bout.slotId);
     const timesHere = stayed.flatMap((turn) => turn.bout.plannedTime ?? turn.edit.opensAt ?? []);
 
     const { plannedTime } = bout;

@@ -8,7 +8,7 @@ export interface RingDay {
   bouts: BoutRecord[];
 }
 
-export const NO_EDITS: DayEdits = { order: [], turns: {} };
+export const NO_EDITS: DayEdits = { order: [], turns: {}, vacated: [] };
 
 export function ringDayKey({ day, ring }: Pick<BoutRecord, 'day' | 'ring'>): string {
   return `${day}/${ring}`;

@@ -163,11 +163,10 @@ export class RunningOrder {
   });
 
   private queued(turn: Turn): QueuedTurn {
-    const { bout, edit, allotted, plannedAt, inPairList } = turn;
+    const { bout, edit, allotted, movedTo } = turn;
     const { status, resultType, calledAt, finishedAt } = bout;
     const { categories, entries } = this.state;
     const { ageGroup } = categories.get(bout.categoryId)!.category;
-    const moved = bout.movedFrom !== null || edit.alone === true;
     return {
       ...turn,
       status,
@@ -176,7 +175,7 @@ export class RunningOrder {
       finishedAt,
       ...nominalLength(allotted, ageGroup, this.ageOf(ageGroup)),
       placed: edit.joins !== undefined,
-      movedTo: moved && !inPairList && !edit.joins ? plannedAt : null,
+      movedTo: edit.joins ? null : movedTo,
       hidden: !bout.public,
       forfeited:
         bout.public && [bout.redBoxerId!, bout.blueBoxerId!].some((id) => hasWithdrawn(entries.get(id))),

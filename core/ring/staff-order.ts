@@ -19,7 +19,7 @@ export interface StaffLists {
 export function staffListsOf(schedule: Schedule, today: string, currentRound: number): StaffLists {
   const { bouts, queues } = schedule;
   const inRing = boardOf(schedule, today).called;
-  const queue = currentQueue(queues?.filter(({ day }) => day <= today));
+  const queue = currentQueue(queues.filter(({ day }) => day <= today));
   // Nobody can call a hidden pair.
   const nextId = queue?.waiting.find((id) => id !== null);
   const rest = bouts

@@ -2,7 +2,7 @@ import { plannedInstant } from '../time';
 import { compareKnown } from '../tournament/bouts';
 import { resolveBracket, slotOf } from '../tournament/bracket';
 import type { BoutRecord, DayEdits, TournamentState, TurnEdit } from '../tournament/records';
-import { readPlan, type Plan } from './plan';
+import { readPlan, type Plan, type PrintedTime } from './plan';
 import { editsOf, type RingDay } from './ring-days';
 
 /** A bout in its place on a ring. */
@@ -10,7 +10,9 @@ export interface Turn extends Plan {
   bout: BoutRecord;
   edit: TurnEdit;
   /** The slot of the bout whose time it goes under, when it has none on its own row. */
-  leaderId: string | undefined;
+  leaderId?: string;
+  /** The time that it was moved to. */
+  movedTo: number | null;
 }
 
 const NO_PLAN: Plan = { plannedAt: null, sessionAt: null, inPairList: true, allotted: null };
@@ -21,20 +23,45 @@ export function byNumber(a: BoutRecord, b: BoutRecord): number {
   );
 }
 
+interface Row extends PrintedTime, Pick<Turn, 'edit' | 'leaderId'> {
+  /** Missing at a time that a bout was moved away from. */
+  bout?: BoutRecord;
+}
+
 /** By time, where a bout with none follows the one numbered before it. */
-function printedTurns(bouts: BoutRecord[], { turns: edits }: DayEdits, utcOffset: string): Turn[] {
+function rowsOf(bouts: BoutRecord[], edits: DayEdits, instantOf: (time: string) => number): Row[] {
   let leader: { slotId: string; at: number } | undefined;
-  const rows = bouts.sort(byNumber).map((bout) => {
-    const edit = edits[bout.slotId] ?? {};
-    const instant = plannedInstant(bout.day, bout.plannedTime ?? edit.opensAt ?? null, utcOffset);
-    if (instant === null) return { bout, edit, at: leader?.at ?? null, leaderId: leader?.slotId };
-    const at = Date.parse(instant);
+  const rows = bouts.sort(byNumber).map((bout): Row => {
+    const edit = edits.turns[bout.slotId] ?? {};
+    const [time, onItsRow] = [bout.plannedTime ?? edit.opensAt, bout.plannedTime !== null];
+    if (!time) return { bout, edit, onItsRow, at: leader?.at ?? null, leaderId: leader?.slotId };
+    const at = instantOf(time);
     if (!edit.alone) leader = { slotId: bout.slotId, at };
-    return { bout, edit, at, leaderId: undefined };
+    return { bout, edit, onItsRow, at };
   });
-  rows.sort((a, b) => compareKnown(a.at ?? -Infinity, b.at ?? -Infinity));
-  const plans = readPlan(rows.map(({ at, bout }) => ({ at, onItsRow: bout.plannedTime !== null })));
-  return rows.map(({ bout, edit, leaderId }, index) => ({ bout, edit, leaderId, ...plans[index]! }));
+  for (const at of edits.vacated.map(instantOf))
+    if (!rows.some((row) => row.at === at && !row.edit.alone)) rows.push({ edit: {}, onItsRow: true, at });
+  const rank = ({ edit }: Row): number => Number(edit.alone ?? false);
+  return rows.sort((a, b) => compareKnown(a.at ?? -Infinity, b.at ?? -Infinity) || rank(a) - rank(b));
+}
+
+/** A bout that was moved to a time of its own is no part of the programme: it fits into the session that it falls in. */
+function printedTurns(rows: Row[]): Turn[] {
+  const moved = rows.filter(({ edit }) => edit.alone);
+  const plans = readPlan(rows.filter(({ edit }) => !edit.alone));
+  let read = 0;
+  return rows.flatMap(({ bout, edit, leaderId, at }): Turn[] => {
+    if (!edit.alone) read += 1;
+    const plan = plans[read - 1];
+    if (!bout) return [];
+    if (!edit.alone)
+      return [{ bout, edit, leaderId, ...plan!, movedTo: bout.movedFrom && !plan!.inPairList ? at : null }];
+    const shared = moved.filter((row) => row.at === at).length > 1;
+    const [sessionAt, allotted] = plan ? [plan.sessionAt, plan.allotted] : [at, null];
+    return [
+      { bout, edit, plannedAt: shared ? null : at, sessionAt, allotted, inPairList: shared, movedTo: at },
+    ];
+  });
 }
 
 function inSessionOf(neighbour: Turn | undefined, turn: Turn): Turn {
@@ -91,15 +118,18 @@ export function turnsOf(state: TournamentState, ringDay: RingDay): Turn[] {
 
 /** The order as it is stored, whatever the bouts' statuses. */
 export function listedTurns(state: TournamentState, ringDay: RingDay): Turn[] {
-  const [{ bouts }, edits, { utcOffset }] = [ringDay, editsOf(state, ringDay), state.tournament];
+  const [{ bouts, day }, edits, { utcOffset }] = [ringDay, editsOf(state, ringDay), state.tournament];
   const isGuest = ({ slotId }: BoutRecord): boolean => edits.turns[slotId]?.guest === true;
   const guests = bouts
     .filter(isGuest)
-    .map((bout): Turn => ({ bout, edit: edits.turns[bout.slotId]!, leaderId: undefined, ...NO_PLAN }));
+    .map((bout): Turn => ({ bout, edit: edits.turns[bout.slotId]!, movedTo: null, ...NO_PLAN }));
+  const instantOf = (time: string): number => Date.parse(plannedInstant(day, time, utcOffset)!);
   const printed = printedTurns(
-    bouts.filter((bout) => !isGuest(bout)),
-    edits,
-    utcOffset,
+    rowsOf(
+      bouts.filter((bout) => !isGuest(bout)),
+      edits,
+      instantOf,
+    ),
   );
   return withPlaced([...printed, ...guests], edits.order);
 }

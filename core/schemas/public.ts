@@ -202,7 +202,7 @@ export const categoryListSchema = z.object({ categories: z.array(categoryRowSche
 /** Sorted by day, ring and running order. */
 export const scheduleSchema = z.object({
   bouts: z.array(boutSchema.extend({ estimatedAt: instant.nullable().optional() })),
-  queues: z.array(ringQueueSchema).optional(),
+  queues: z.array(ringQueueSchema),
 });
 export const clubListSchema = z.object({ clubs: z.array(clubSchema) });
 

@@ -137,6 +137,22 @@ describe('moves', () => {
     expect(hall.queue()).toBe('2 11:30');
   });
 
+  test('two pairs postponed to one time both come then, and hold up nobody who can box sooner', () => {
+    const document = pairListOf(6);
+    document.bouts[5].ring = 2;
+    const hall = hallOf(document);
+    for (const number of [2, 3]) hall.edit(number, { plannedTime: '12:00' });
+    hall.edit(6, { ring: 1 });
+    expect(hall.queue()).toBe('1 10:00, 4 10:10, 5 10:20, 6 10:30, 2 12:00, 3 12:10');
+  });
+
+  test('the gap that moved bouts leave in a timetable is not a break', () => {
+    const hall = listOf(6, TIMETABLE);
+    for (const number of [2, 3, 4]) hall.edit(number, { ring: 2 });
+    hall.results({ 1: '10:10' });
+    expect(hall.queue()).toBe('5 10:10, 6 10:20');
+  });
+
   test('whatever is written, every open bout stands in exactly one queue, and starts never go back', () => {
     const patch = fc.oneof(
       fc.record({ place: fc.integer({ min: 1, max: 9 }) }),

@@ -67,6 +67,8 @@ export interface DayEdits {
   /** Gives the bouts that were placed by hand their neighbours. Empty while there are none. */
   order: string[];
   turns: Record<string, TurnEdit>;
+  /** A timetable's times that bouts were moved away from. The gap that they leave is not a break. */
+  vacated: string[];
 }
 
 /** An announced break, in epoch ms. */

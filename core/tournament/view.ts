@@ -131,7 +131,7 @@ export class TournamentView {
   });
 
   /** The public bouts that have a day, by day, ring and running order, and the queues that they stand in. */
-  schedule(now: number, only: { day?: string; ring?: number } = {}): Required<Schedule> {
+  schedule(now: number, only: { day?: string; ring?: number } = {}): Schedule {
     const isWanted = ({ day, ring }: Pick<Bout, 'day' | 'ring'>): boolean =>
       day === (only.day ?? day) && ring === (only.ring ?? ring);
     const queues = [...this.order.ringDays().values()].filter(isWanted).map((each) => this.queue(each, now));

@@ -2,11 +2,19 @@ import type { Bout, BoxerRow, Standing } from '../schemas/public';
 import type { Translate } from '../texts/translator';
 import { clockOf, dayOf, hallDay, hallInstant } from '../time';
 import { opponentOf } from '../tournament/bouts';
-import { DEFAULT_UTC_OFFSET } from '../vocabulary';
+import { DEFAULT_UTC_OFFSET, type StandingState } from '../vocabulary';
 import { outcomeText, ringAndNumber, stageName, standingName } from './boxing';
 import { dayName } from './dates';
 import { capitalized, dotted } from './phrases';
-import { estimatedClock, hallDayName, pauseText, startLine, type AwaitedBout, type HallNow } from './start';
+import {
+  estimatedClock,
+  hallDayName,
+  pauseText,
+  startClock,
+  startLine,
+  type AwaitedBout,
+  type HallNow,
+} from './start';
 
 /** Phrases come in lower case, for the caller to join and capitalize. `null` means that there is nothing to say. */
 
@@ -89,6 +97,9 @@ export function standingHint(t: Translate, { state, lastBout }: Standing): strin
   }
 }
 
+/** With these, the state says more than the next bout's time does. */
+const TIMELESS: StandingState[] = ['in_ring', 'preparing', 'awaiting_result', 'opponent_withdrawn'];
+
 /** A whole standing in one line: "Сегодня 10:40 · ринг 2 · пара №47 · соперник Ким", or "1 место · финал: победа по очкам". */
 export function standingLine(t: Translate, boxer: Pick<BoxerRow, 'id' | 'standing'>, now: number): string {
   const { standing } = boxer;
@@ -100,14 +111,30 @@ export function standingLine(t: Translate, boxer: Pick<BoxerRow, 'id' | 'standin
     const result = resultText(t, lastBout, boxer.id, hall);
     return state === 'out' && decidingBout(standing) ? capitalized(result) : dotted(name, result);
   }
-  const timeless = ['in_ring', 'preparing', 'awaiting_result', 'opponent_withdrawn'].includes(state);
+
   return capitalized(
     dotted(
-      timeless ? name : startLine(t, nextBout, hall),
+      TIMELESS.includes(state) ? name : startLine(t, nextBout, hall),
       state === 'delayed' && !estimatedClock(nextBout, now) && name.toLowerCase(),
       ringAndNumber(t, nextBout),
       pauseText(t, nextBout, now),
       t('following.against', { name: opponentOf(nextBout, boxer.id).surname }),
     ),
   );
+}
+
+/** The least that a coach needs of one boxer among many: "≈ 12:40 · ринг 2 · пара №18", or the result. */
+export function briefStanding(
+  t: Translate,
+  { id, standing }: Pick<BoxerRow, 'id' | 'standing'>,
+  now: number,
+): string {
+  const [{ state, nextBout }, hall, name] = [standing, hallNow(standing, now), standingName(t, standing)];
+  if (!nextBout) {
+    const lost = state === 'out' && decidingBout(standing);
+    return lost ? capitalized(outcomeText(t, lost, id)) : name;
+  }
+  const today = nextBout.day === hallDay(now, hall.utcOffset) && startClock(t, nextBout, now);
+  const when = TIMELESS.includes(state) ? name : today || startLine(t, nextBout, hall);
+  return capitalized(dotted(when, ringAndNumber(t, nextBout)));
 }

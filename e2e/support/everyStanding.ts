@@ -17,6 +17,10 @@ export const BOXER_IN = {
   withdrawn: 'h1',
   awaiting_draw: 'i1',
   not_entered: 'j1',
+  queued: 'k1',
+  opponent_withdrawn: 'l1',
+  awaiting_result: 'm1',
+  early: 'n1',
 };
 
 export async function stageEveryStanding(site: Site) {
@@ -28,8 +32,9 @@ export async function stageEveryStanding(site: Site) {
     lines('f', 2),
     ['g1', null],
     ['h1', 'i1'],
+    ...['k', 'l', 'm', 'n'].map((prefix) => lines(prefix, 2)),
   ];
-  const cup = tournamentOf('cup', draws);
+  const cup = tournamentOf('cup', draws, { rings: 4 });
   cup.categories[7].draw = [];
   cup.bouts = cup.bouts.filter(({ categoryId }) => categoryId !== 'cup-k8');
   await site.publish(cup);
@@ -48,12 +53,15 @@ export async function stageEveryStanding(site: Site) {
 
   await site.patchBout('cup-k2-r1p0', { ring: 2, plannedTime: '10:00', day: FIRST_DAY });
   await site.patchBout('cup-k3-r1p0', { ring: 3, plannedTime: '10:45' });
-  await site.patchBout('cup-k4-r1p0', { ring: 3, plannedTime: null });
+  await site.patchBout('cup-k4-r1p0', { ring: 4, plannedTime: null });
+  await site.patchBout('cup-k9-r1p0', { plannedTime: null });
+  await site.organizer.ok.patch('/organizer/tournaments/cup/entries/l2', { status: 'withdrawn' });
   await site.setClock(at('10:09'));
   await site.score('cup-k1-r1p0', 'a1');
   await site.patchBout('cup-k1-r1p1', { status: 'cancelled' });
   await site.score('cup-k6-r1p0', 'f1', 'rsc');
   await site.setClock(at('10:20'));
+  await site.patchBout('cup-k11-r1p0', { status: 'called' });
   await site.patchBout('cup-k1-r1p2', { status: 'called' });
   await site.patchBout('cup-k1-r1p3', { status: 'preparing' });
 

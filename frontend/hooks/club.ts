@@ -3,7 +3,7 @@ import type { ClubEntry, ClubResults } from '@boxing/core/schemas/club-progress'
 import type { BoxerRow, Club } from '@boxing/core/schemas/public';
 import { keys } from '../services/keys';
 import { read } from './queries';
-import { STANDING_REFRESH_MS } from './useFreshness';
+import { untilNextReading } from './useFreshness';
 
 /** All that a change of role or club puts out of date. */
 export const CLUB_KEY = keys.mine('club');
@@ -18,7 +18,7 @@ export const clubQueries = {
   entrants: {
     ...ofClub<{ entrants: BoxerRow[] }>('/club/entrants'),
     ...live,
-    refetchInterval: STANDING_REFRESH_MS,
+    refetchInterval: untilNextReading,
   },
   results: { ...ofClub<ClubResults>('/club/results'), ...live },
 };

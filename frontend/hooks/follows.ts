@@ -8,7 +8,7 @@ import { useSignedIn } from '../store/account';
 import { useConnection } from '../store/connection';
 import { queries } from './queries';
 import { keepFollowForSignIn } from './useAwaitedFollow';
-import { STANDING_REFRESH_MS } from './useFreshness';
+import { untilNextReading } from './useFreshness';
 import { useLiveEvents, useLiveTournaments } from './useLive';
 
 /** The account's follows as the backend last gave them, and the boxers to show: with unconfirmed taps applied. */
@@ -54,12 +54,17 @@ export function useFollowToggle(boxer: BoxerRow): { followed: boolean; toggle: (
 export function useLiveFollows(): void {
   const { boxers } = useFollows();
   const watching = useConnection(({ foreground, offline }) => foreground && !offline) && boxers.length > 0;
-  useQuery({ ...queries.follows, enabled: watching, refetchInterval: STANDING_REFRESH_MS });
-  useLiveTournaments(
-    boxers.map(({ standing }) => (standing.state === 'not_entered' ? null : standing.tournament?.id)),
+  useQuery({ ...queries.follows, enabled: watching, refetchInterval: untilNextReading });
+  const streamed = boxers.map(({ standing }) =>
+    standing.state === 'not_entered' ? null : standing.tournament?.id,
   );
+  useLiveTournaments(streamed);
   // An alert may be the first news of a tournament that the stream does not carry.
-  useLiveEvents(({ type }) => {
-    if (type === 'alerts') refreshSoon((query) => matchQuery({ queryKey: keys.follows }, query));
+  useLiveEvents((event) => {
+    if (
+      event.type === 'alerts' &&
+      event.notifications.some(({ tournamentId }) => tournamentId && !streamed.includes(tournamentId))
+    )
+      refreshSoon((query) => matchQuery({ queryKey: keys.follows }, query));
   });
 }

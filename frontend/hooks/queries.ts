@@ -1,11 +1,11 @@
 import type { Inbox, Me } from '@boxing/core/schemas/account';
 import type {
-  Bout,
   BoutDetail,
   BoxerCard,
   BoxerRow,
   Bracket,
   CategoryRow,
+  Schedule,
   Tournament,
   TournamentDetail,
 } from '@boxing/core/schemas/public';
@@ -17,6 +17,7 @@ import {
 } from '@tanstack/react-query';
 import { http } from '../services/http';
 import { keys, type ScheduleFilter } from '../services/keys';
+import { caughtUp } from '../services/live/standings';
 
 type Read<T> = UnusedSkipTokenOptions<T> & { queryKey: DataTag<QueryKey, T, Error> };
 
@@ -24,7 +25,7 @@ type Read<T> = UnusedSkipTokenOptions<T> & { queryKey: DataTag<QueryKey, T, Erro
 export function read<T>(queryKey: QueryKey, path: string, query?: ScheduleFilter): Read<T> {
   return queryOptions<T>({
     queryKey,
-    queryFn: ({ signal }) => http.get<T>(path, { query: { ...query }, signal }),
+    queryFn: ({ signal }) => caughtUp(queryKey, http.get<T>(path, { query: { ...query }, signal })),
   });
 }
 
@@ -37,7 +38,7 @@ export const queries = {
   tournament: (id: string): Read<TournamentDetail> => read(keys.tournament(id), `/tournaments/${step(id)}`),
   categories: (id: string): Read<{ categories: CategoryRow[] }> =>
     read(keys.categories(id), `/tournaments/${step(id)}/categories`),
-  schedule: (id: string, filter?: ScheduleFilter): Read<{ bouts: Bout[] }> =>
+  schedule: (id: string, filter?: ScheduleFilter): Read<Schedule> =>
     read(keys.schedule(id, filter), `/tournaments/${step(id)}/schedule`, filter),
   bracket: (id: string): Read<Bracket> => read(keys.bracket(id), `/categories/${step(id)}/bouts`),
   bout: (id: string): Read<BoutDetail> => read(keys.bout(id), `/bouts/${step(id)}`),

@@ -2,8 +2,12 @@ import type { Bout } from '@boxing/core/schemas/public';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useConnection } from '../store/connection';
 
+function callOf({ id, call }: Bout): string {
+  return `${id}/${call}`;
+}
+
 /**
- * Reports each bout that becomes called while the app is watching. A stored copy proves nothing, so the first
+ * Reports each call that is made or repeated while the app is watching. A stored copy proves nothing, so the first
  * reply after opening, waking or reconnecting only sets what is already known. `readAt` is when `bouts` were fetched.
  */
 export function useNewCalls(bouts: Bout[] | undefined, readAt: number, onCall: (bout: Bout) => void): void {
@@ -18,7 +22,7 @@ export function useNewCalls(bouts: Bout[] | undefined, readAt: number, onCall: (
     }
     if (!bouts || readAt === staleAt.current) return;
     const called = bouts.filter(({ status }) => status === 'called');
-    for (const bout of called) if (known.current?.has(bout.id) === false) report(bout);
-    known.current = new Set(called.map(({ id }) => id));
+    for (const bout of called) if (known.current?.has(callOf(bout)) === false) report(bout);
+    known.current = new Set(called.map(callOf));
   }, [bouts, readAt, watching]);
 }

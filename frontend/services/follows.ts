@@ -1,10 +1,12 @@
 import type { BoxerRow } from '@boxing/core/schemas/public';
+import { fullName } from '@boxing/core/wording/boxing';
 import { create } from 'zustand';
 import { useAccount } from '../store/account';
-import { showToast } from '../store/toast';
+import { showToast, useToast } from '../store/toast';
 import { failureText } from './failureText';
 import { http } from './http';
 import { keys } from './keys';
+import { caughtUp } from './live/standings';
 import { queryClient } from './queryClient';
 import { texts } from './texts';
 
@@ -19,7 +21,7 @@ export const useWishes = create<{ wishes: Wish[]; sending: boolean }>(() => ({ w
 /** Makes a write that is answered with the account's follows, and shows that list. */
 export async function changeFollows(write: () => Promise<unknown>): Promise<void> {
   const { token } = useAccount.getState();
-  const list = await write();
+  const list = await caughtUp(keys.follows, write());
   // A read that left before this write would bring the old list back.
   await queryClient.cancelQueries({ queryKey: keys.follows });
   if (token === useAccount.getState().token) queryClient.setQueryData(keys.follows, list);
@@ -55,4 +57,19 @@ export function setFollowed(boxer: BoxerRow, followed: boolean): void {
     wishes: [...wishes.filter((wish) => wish.boxer.id !== boxer.id), { boxer, followed }],
   }));
   if (!useWishes.getState().sending) void sendWishes();
+}
+
+let removal: { boxers: BoxerRow[]; undo: () => void } | undefined;
+
+/** A toast replaces the one before it, so its Undo also brings back those whom that one would have. */
+export function unfollowWithUndo(boxer: BoxerRow): void {
+  const stillOffered = removal && useToast.getState().toast?.action?.onPress === removal.undo;
+  const boxers = [...(stillOffered ? removal!.boxers : []), boxer];
+  removal = { boxers, undo: () => boxers.forEach((each) => setFollowed(each, true)) };
+  setFollowed(boxer, false);
+  showToast({
+    icon: 'person-remove',
+    text: texts.t('following.removed', { name: boxers.map(fullName).join(', ') }),
+    action: { title: texts.t('common.undo'), onPress: removal.undo },
+  });
 }

@@ -1,9 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { hashKey, type Query, type QueryKey } from '@tanstack/react-query';
+import { upgraded } from './cacheUpgrade';
 import { keys } from './keys';
 import { queryClient } from './queryClient';
 
-/** Raise it when a stored reply no longer fits the screens: what other versions stored is dropped at the start. */
+/** What other formats stored is dropped at the start, so a reply that has only grown goes through `upgraded` instead. */
 const FORMAT = 1;
 const FAMILY = 'cache/';
 const PREFIX = `${FAMILY}${FORMAT}/`;
@@ -74,7 +75,7 @@ export async function saveCache(): Promise<void> {
 
 function restoreEntry(text: string): void {
   const { queryKey, updatedAt, data } = JSON.parse(text) as Entry;
-  queryClient.setQueryData(queryKey, data, { updatedAt });
+  queryClient.setQueryData(queryKey, upgraded(queryKey, data, updatedAt), { updatedAt });
   stored.set(hashKey(queryKey), { size: text.length, updatedAt });
 }
 

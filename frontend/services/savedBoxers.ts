@@ -1,7 +1,8 @@
+import { NO_OUTLOOK } from '@boxing/core/ring/outlook';
 import type { Bout, BoxerRow, Standing, Tournament } from '@boxing/core/schemas/public';
 import type { LineUp, SearchResult } from '@boxing/core/schemas/search';
 import { SearchIndex } from '@boxing/core/search/searchIndex';
-import { isOver, opponentOf } from '@boxing/core/tournament/bouts';
+import { isOver, isWithdrawn, opponentOf } from '@boxing/core/tournament/bouts';
 import { upcomingState } from '@boxing/core/tournament/standing';
 import type { QueryKey } from '@tanstack/react-query';
 import { keys } from './keys';
@@ -43,13 +44,8 @@ function withBouts({ id, standing }: BoxerRow, bouts: Bout[], now: number): Stan
     .sort((a, b) => b.round - a.round || b.version - a.version)[0];
   if (!latest || latest === known) return standing;
   if (isOver(latest)) return { ...standing, state: 'not_entered', nextBout: null, lastBout: latest };
-  const nextBout = {
-    ...latest,
-    estimatedAt: null,
-    boutsAhead: null,
-    inRing: null,
-    opponent: opponentOf(latest, id),
-  };
+  if (isWithdrawn(latest, id)) return { ...standing, state: 'withdrawn', nextBout: null };
+  const nextBout = { ...NO_OUTLOOK, ...latest, opponent: opponentOf(latest, id) };
   return { ...standing, state: upcomingState(nextBout, now), nextBout };
 }
 

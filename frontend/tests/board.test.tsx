@@ -3,7 +3,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { getAvailableVoicesAsync, speak, stop } from 'expo-speech';
 import { navigationRef } from '../app/routes';
 import { checkConnection } from '../services/http';
-import { aBout, aMe, aTournament, backend, renderApp } from './support';
+import { aBout, aMe, aSchedule, aStandingsEvent, aTournament, backend, renderApp } from './support';
 
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 jest.mock('expo-speech', () => ({
@@ -18,13 +18,14 @@ let bouts;
 beforeEach(() => {
   jest.clearAllMocks();
   getAvailableVoicesAsync.mockResolvedValue([{ language: 'ru-RU' }]);
+  backend.setClock('2027-03-12T10:00:00+05:00');
   bouts = [
     aBout({ id: 'x1', number: 1, status: 'called' }),
     aBout({ id: 'x2', number: 2 }),
     aBout({ id: 'x3', number: 3 }),
   ];
   backend.on('GET /api/tournaments/t1', { ...aTournament(), currentRound: 1, days: ['2027-03-12'] });
-  backend.on('GET /api/tournaments/t1/schedule', () => ({ bouts }));
+  backend.on('GET /api/tournaments/t1/schedule', () => aSchedule(bouts));
 });
 
 function store(number: number, changes = {}) {
@@ -34,8 +35,12 @@ function store(number: number, changes = {}) {
   );
   return bouts[number - 1];
 }
-const call = (number: number, changes = {}) =>
-  backend.emit({ type: 'bout', id: `x${number}`, bout: store(number, changes) });
+const emitQueue = (changes = {}) =>
+  backend.emit(aStandingsEvent({ queues: [{ ...aSchedule(bouts).queues[0], ...changes }] }));
+async function call(number: number, changes = {}) {
+  await backend.emit({ type: 'bout', id: `x${number}`, bout: store(number, changes) });
+  await emitQueue();
+}
 const seeInRing = (number: number, title = 'На ринге') =>
   waitFor(() => within(screen.getByLabelText(title)).getByText(new RegExp(`№${number}`)));
 
@@ -56,6 +61,21 @@ test('the board keeps the screen awake and speaks once for a new call, not for t
   expect(speak.mock.calls).toEqual([
     [expect.stringMatching(/Ринг 2.*Касымов Али.*Ким Артём/), { language: 'ru' }],
   ]);
+});
+
+test('a repeated call is spoken again', async () => {
+  await openBoard();
+  await call(1, { call: 9 });
+  await waitFor(() => expect(speak).toHaveBeenCalledTimes(1));
+});
+
+test('it shows a break, a withdrawn boxer, and that a hidden pair is next', async () => {
+  bouts[1].withdrawnIds = ['b2'];
+  await openBoard();
+  within(screen.getByLabelText('Следующая пара')).getByText('участие снято');
+  await emitQueue({ breakUntil: '2027-03-12T13:00:00+05:00', waiting: [null, 'x2'] });
+  expect(await screen.findByText('Перерыв до 13:00')).toBeOnTheScreen();
+  within(screen.getByLabelText('Следующая пара')).getByText('Пары — после окончания круга');
 });
 
 test('a call made since the stored copy is not spoken on opening', async () => {

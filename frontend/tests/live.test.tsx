@@ -6,7 +6,7 @@ import { queries } from '../hooks/queries';
 import { useLiveTournaments } from '../hooks/useLive';
 import { queryClient } from '../services/queryClient';
 import { useConnection } from '../store/connection';
-import { aBout, aMe, backend, pass, renderPart } from './support';
+import { aBout, aMe, aSchedule, backend, pass, renderPart } from './support';
 
 const SCHEDULE = 'GET /api/tournaments/t1/schedule';
 const FOLLOWS = 'GET /api/follows';
@@ -14,6 +14,7 @@ const [FIRST, SECOND] = [aBout({ id: 'x1' }), aBout({ id: 'x2', number: 48 })];
 
 const cachedBouts = () => queryClient.getQueryData(queries.schedule('t1').queryKey).bouts;
 const emitBout = (bout) => backend.emit({ type: 'bout', id: bout.id, bout });
+const emitRefetch = () => backend.emit({ type: 'refetch', tournamentId: 't1', categoryIds: null });
 const expectShown = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
 const setAppState = (state) =>
   act(() =>
@@ -38,7 +39,7 @@ function Interest({ ids }) {
 }
 
 async function showSchedule() {
-  backend.on(SCHEDULE, { bouts: [FIRST, SECOND] });
+  backend.on(SCHEDULE, aSchedule([FIRST, SECOND]));
   await renderPart(<Schedule />);
   await pass(1_000);
   backend.requests = [];
@@ -80,7 +81,7 @@ test('a new bout brings the schedule again, and the bouts that it shifts keep th
   await showSchedule();
   const [first, second] = cachedBouts();
   const added = aBout({ id: 'x0', status: 'preparing' });
-  backend.on(SCHEDULE, { bouts: [added, FIRST, SECOND] });
+  backend.on(SCHEDULE, aSchedule([added, FIRST, SECOND]));
   await emitBout(added);
   await pass(1_000);
   expectShown('preparing,scheduled,scheduled');
@@ -99,7 +100,7 @@ test('an older event never overwrites a newer one', async () => {
 test('a slow reply never overwrites the event that overtook it', async () => {
   backend.on(
     SCHEDULE,
-    () => new Promise((resolve) => setTimeout(resolve, 3_000, { bouts: [FIRST, SECOND] })),
+    () => new Promise((resolve) => setTimeout(resolve, 3_000, aSchedule([FIRST, SECOND]))),
   );
   await renderPart(<Schedule />);
   await emitBout({ ...FIRST, version: 2, status: 'called' });
@@ -115,9 +116,9 @@ test('a backend restored from a backup is believed, though its versions are lowe
   expectShown('scheduled,scheduled');
 });
 
-test('a burst of events costs one request for the standings', async () => {
+test('a burst of refetch events costs one request for the standings', async () => {
   await showSchedule();
-  for (const version of [2, 3, 4, 5]) await emitBout({ ...FIRST, version });
+  for (let events = 0; events < 4; events++) await emitRefetch();
   await pass(2_000);
   expect(backend.calls(FOLLOWS)).toHaveLength(1);
 });
@@ -125,9 +126,9 @@ test('a burst of events costs one request for the standings', async () => {
 test('an event during a slow request brings another request after it', async () => {
   await showSchedule();
   backend.on(FOLLOWS, () => new Promise((resolve) => setTimeout(resolve, 4_000, { follows: [] })));
-  await emitBout({ ...FIRST, version: 2 });
+  await emitRefetch();
   await pass(1_000);
-  await emitBout({ ...FIRST, version: 3 });
+  await emitRefetch();
   await pass(2_000);
   expect(backend.calls(FOLLOWS)).toHaveLength(1);
   await pass(2_000);
@@ -136,7 +137,7 @@ test('an event during a slow request brings another request after it', async () 
 
 test('a round that is hidden again leaves the schedule', async () => {
   await showSchedule();
-  backend.on(SCHEDULE, { bouts: [FIRST] });
+  backend.on(SCHEDULE, aSchedule([FIRST]));
   await backend.emit({ type: 'refetch', tournamentId: 't1', categoryIds: ['k1'] });
   await pass(1_000);
   expectShown('scheduled');
@@ -162,7 +163,7 @@ test('a stream that misses its heartbeat is replaced, and what it lost is read a
   await showSchedule();
   await pass(14_000);
   await backend.emit({ type: 'ping', now: new Date().toISOString() });
-  backend.on(SCHEDULE, { bouts: [{ ...FIRST, version: 2, status: 'finished' }] });
+  backend.on(SCHEDULE, aSchedule([{ ...FIRST, version: 2, status: 'finished' }]));
   await pass(19_000);
   expectShown('live');
 
@@ -176,7 +177,7 @@ test('a stream that misses its heartbeat is replaced, and what it lost is read a
 test('in the background there is no stream and no polling, and waking reads everything again', async () => {
   await showSchedule();
   await setAppState('background');
-  backend.on(SCHEDULE, { bouts: [{ ...FIRST, version: 2, status: 'finished' }] });
+  backend.on(SCHEDULE, aSchedule([{ ...FIRST, version: 2, status: 'finished' }]));
   await pass(60_000);
   expect(backend.openStreams()).toEqual([]);
   expect(backend.requests).toEqual([]);

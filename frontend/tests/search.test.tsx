@@ -93,7 +93,7 @@ test('results: a row marks the match, tells namesakes apart and gives the next b
   for (const text of [
     'Қас',
     'Барыс · Шымкент',
-    'Сегодня 10:40 · ринг 2 · соперник Ким',
+    'Сегодня 10:40 · ринг 2 · пара №47 · соперник Ким',
     /поражение по очкам/,
   ])
     expect(screen.getByText(text)).toBeTruthy();
@@ -190,7 +190,7 @@ describe('offline', () => {
   test('opened tournaments are still searched after a restart, and the screen says which', async () => {
     await goOffline([aBout()]);
     await type('кас');
-    await screen.findByText('Сегодня 10:40 · ринг 2 · соперник Ким');
+    await screen.findByText('Сегодня 10:40 · ринг 2 · пара №47 · соперник Ким');
     expect(screen.getByText(/открытым на этом телефоне: Кубок Шымкента/)).toBeTruthy();
     expect(screen.getByRole('button', { name: /^(Следить|Подписаться).*Қасымов Әли/ })).toBeDisabled();
     await type('Umirzakov');

@@ -16,7 +16,6 @@ export const following: KazakhTexts['following'] = {
   find: 'Боксшыны табу',
   haveFollows: 'Жазылымдарыңыз бар ма? Кіру',
   clash: 'Жекпе-жектер бір мезгілде дерлік',
-  others: 'Қалғандары',
   nextBout: 'Келесі жекпе-жек',
   latestResult: 'Соңғы нәтиже',
 

@@ -9,6 +9,7 @@ import { errors } from './errors';
 import { following } from './following';
 import { push } from './push';
 import { search } from './search';
+import { staff } from './staff';
 import { tournament } from './tournament';
 import { webCard } from './webCard';
 
@@ -20,6 +21,7 @@ export const kk = {
   following,
   alerts,
   push,
+  staff,
   tournament,
   board,
   account,

@@ -14,7 +14,6 @@ export const following = {
   find: 'Найти боксёра',
   haveFollows: 'Уже есть подписки? Войти',
   clash: 'Бои почти одновременно',
-  others: 'Остальные',
   nextBout: 'Ближайший бой',
   latestResult: 'Свежий результат',
 

@@ -8,14 +8,14 @@ import { updatedText } from '../../components/following/updatedText';
 import { Loaded } from '../../components/frame/Loaded';
 import { PageScreen, Skeleton } from '../../components/kit';
 import { queries } from '../../hooks/queries';
-import { STANDING_REFRESH_MS, useFreshness } from '../../hooks/useFreshness';
+import { untilNextReading, useFreshness } from '../../hooks/useFreshness';
 import { useLiveTournaments } from '../../hooks/useLive';
 import { useParams } from '../routes';
 
 export function BoutScreen(): ReactNode {
   const { t } = useTranslation();
   const { id } = useParams<'Bout'>();
-  const query = useQuery({ ...queries.bout(id), refetchInterval: STANDING_REFRESH_MS });
+  const query = useQuery({ ...queries.bout(id), refetchInterval: untilNextReading });
   const freshness = useFreshness(query);
   const bout = query.data;
   useLiveTournaments([bout?.tournamentId]);

@@ -8,14 +8,14 @@ import { Loaded } from '../../components/frame/Loaded';
 import { PageScreen, Skeleton } from '../../components/kit';
 import { ShareButton } from '../../components/share/ShareButton';
 import { queries } from '../../hooks/queries';
-import { STANDING_REFRESH_MS, useFreshness } from '../../hooks/useFreshness';
+import { untilNextReading, useFreshness } from '../../hooks/useFreshness';
 import { useLiveTournaments } from '../../hooks/useLive';
 import { useParams } from '../routes';
 
 export function BoxerScreen(): ReactNode {
   const { t } = useTranslation();
   const { id } = useParams<'Boxer'>();
-  const query = useQuery({ ...queries.boxer(id), refetchInterval: STANDING_REFRESH_MS });
+  const query = useQuery({ ...queries.boxer(id), refetchInterval: untilNextReading });
   const freshness = useFreshness(query);
   const boxer = query.data;
   useLiveTournaments([boxer?.standing.tournament?.id]);

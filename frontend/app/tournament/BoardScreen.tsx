@@ -1,4 +1,4 @@
-import { boardOf } from '@boxing/core/tournament/board';
+import { boardOf } from '@boxing/core/ring/board';
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
@@ -10,6 +10,7 @@ import { Banner, EmptyNote, IconButton, PageScreen } from '../../components/kit'
 import { StaffPanel } from '../../components/staff/StaffPanel';
 import { queries } from '../../hooks/queries';
 import { useBoardVoice } from '../../hooks/useBoardVoice';
+import { untilNextReading } from '../../hooks/useFreshness';
 import { useHallDay } from '../../hooks/useHallDay';
 import { useLiveTournaments } from '../../hooks/useLive';
 import { useMe } from '../../hooks/useMe';
@@ -20,7 +21,11 @@ function RingBoard({ tournamentId, ring }: { tournamentId: string; ring: number 
   const { t } = useTranslation();
   const { data: tournament } = useQuery(queries.tournament(tournamentId));
   // Every day's bouts: a ring may run past midnight, or box a pair ahead of its day.
-  const query = useQuery({ ...queries.schedule(tournamentId, { ring }), refetchOnMount: 'always' });
+  const query = useQuery({
+    ...queries.schedule(tournamentId, { ring }),
+    refetchOnMount: 'always',
+    refetchInterval: untilNextReading,
+  });
   const today = useHallDay(tournament?.utcOffset);
   const voice = useBoardVoice();
   const isStaff = useMe()?.staffTournamentIds.includes(tournamentId);
@@ -40,7 +45,7 @@ function RingBoard({ tournamentId, ring }: { tournamentId: string; ring: number 
       {isStaff && (
         <IconButton
           icon={watching ? 'gavel' : 'tv'}
-          label={t(watching ? 'coach.staff.title' : 'board.title')}
+          label={t(watching ? 'staff.title' : 'board.title')}
           onPress={() => setWatching(!watching)}
         />
       )}
@@ -57,7 +62,9 @@ function RingBoard({ tournamentId, ring }: { tournamentId: string; ring: number 
       {isStaff && !watching ? (
         <StaffPanel tournamentId={tournamentId} ring={ring} />
       ) : (
-        <Loaded query={query}>{({ bouts }) => <Board ring={ring} {...boardOf(bouts, today)} />}</Loaded>
+        <Loaded query={query}>
+          {(schedule) => <Board ring={ring} today={today} {...boardOf(schedule, today)} />}
+        </Loaded>
       )}
       {voice.fallsBack && !voice.muted && <Banner icon="record-voice-over" text={t('board.noKazakhVoice')} />}
     </PageScreen>

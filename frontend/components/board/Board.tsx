@@ -1,7 +1,9 @@
 import type { Bout } from '@boxing/core/schemas/public';
-import type { RingBoard } from '@boxing/core/tournament/board';
-import { cornerOf } from '@boxing/core/tournament/bouts';
+import type { RingBoard } from '@boxing/core/ring/board';
+import { clockOf } from '@boxing/core/time';
+import { cornerOf, isWithdrawn } from '@boxing/core/tournament/bouts';
 import { outcomeText, stageName, weightClassName } from '@boxing/core/wording/boxing';
+import { dayName } from '@boxing/core/wording/dates';
 import { capitalized, dotted } from '@boxing/core/wording/phrases';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,12 +19,14 @@ interface PanelProps {
   color: Colour;
   bout: Bout | undefined;
   empty: string;
+  /** Stands out under the pair, or in place of `empty`. */
+  notice?: string;
   /** Its share of a row of panels. */
   share?: number;
   children: (bout: Bout) => ReactNode;
 }
 
-function Panel({ title, color, bout, empty, share, children }: PanelProps): ReactNode {
+function Panel({ title, color, bout, empty, notice, share, children }: PanelProps): ReactNode {
   const { t } = useTranslation();
   const { tw } = useLook();
   const { wide, px, type } = useBoardScale();
@@ -51,32 +55,51 @@ function Panel({ title, color, bout, empty, share, children }: PanelProps): Reac
       <Animated.View
         key={bout?.id}
         entering={FadeInDown.duration(350)}
-        style={[tw.style('grow', wide && 'flex-row'), { gap: px(8) }]}
+        style={[tw.style((bout || !notice) && 'grow', wide && 'flex-row'), { gap: px(8) }]}
       >
-        {bout ? (
-          children(bout)
-        ) : (
+        {bout && children(bout)}
+        {!bout && !notice && (
           <Text color="quiet" center style={[tw`grow self-center`, type(18), { padding: px(20) }]}>
             {empty}
           </Text>
         )}
       </Animated.View>
+      {notice && (
+        <View
+          style={[
+            tw.style('justify-center rounded-2xl bg-amberFill', !bout && 'grow'),
+            { padding: px(bout ? 4 : 20) },
+          ]}
+        >
+          <Text color="amber" weight="bold" center style={type(bout ? 16 : 26)}>
+            {notice}
+          </Text>
+        </View>
+      )}
     </Card>
   );
 }
 
 function corners(bout: Bout, size: number): ReactNode {
   return (['red', 'blue'] as const).map((corner) => (
-    <CornerBlock key={corner} boxer={bout[corner]} corner={corner} size={size} />
+    <CornerBlock
+      key={corner}
+      boxer={bout[corner]}
+      corner={corner}
+      size={size}
+      withdrawn={isWithdrawn(bout, bout[corner].id)}
+    />
   ));
 }
 
 /** Three cards that stack on a phone and fill a television. */
-export function Board({ ring, called, next, previous }: RingBoard & { ring: number }): ReactNode {
+export function Board(props: RingBoard & { ring: number; today: string }): ReactNode {
+  const { ring, today, called, next, nextIsHidden, nextDay, previous, breakUntil } = props;
   const { t } = useTranslation();
   const { tw } = useLook();
   const { wide, room, px, type } = useBoardScale();
   const preparing = next?.status === 'preparing';
+  const pause = breakUntil && t('following.breakUntil', { time: clockOf(breakUntil) });
   return (
     <View style={{ gap: px(10), minHeight: wide ? room : undefined }}>
       {wide && (
@@ -84,15 +107,24 @@ export function Board({ ring, called, next, previous }: RingBoard & { ring: numb
           {capitalized(t('boxing.ring', { ring }))}
         </Text>
       )}
-      <Panel title={t('board.inRing')} color="green" bout={called} empty={t('board.ringFree')}>
+      <Panel
+        title={t('board.inRing')}
+        color="green"
+        bout={called}
+        empty={t('board.ringFree')}
+        notice={pause && capitalized(pause)}
+      >
         {(bout) => corners(bout, wide ? 32 : 26)}
       </Panel>
       <View style={[tw.style(wide && 'flex-row'), { gap: px(10) }]}>
         <Panel
-          title={t(preparing ? 'board.preparing' : 'board.next')}
+          title={dotted(
+            t(preparing ? 'board.preparing' : 'board.next'),
+            nextDay && dayName(t, nextDay, today),
+          )}
           color={preparing ? 'amber' : 'text'}
           bout={next}
-          empty={t('board.nobodyNext')}
+          empty={t(nextIsHidden ? 'tournament.hiddenPair' : 'board.nobodyNext')}
           share={3}
         >
           {(bout) => corners(bout, 18)}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useStack } from '../../app/routes';
 import { Text, Touch } from '../kit';
 import { useLook } from '../theme';
+import { WithdrawnMark } from '../tournament/WithdrawnMark';
 import { useBoardScale } from './scale';
 
 interface CornerBlockProps {
@@ -14,9 +15,10 @@ interface CornerBlockProps {
   size: number;
   /** In place of the club. */
   note?: string;
+  withdrawn?: boolean;
 }
 
-export function CornerBlock({ boxer, corner, size, note }: CornerBlockProps): ReactNode {
+export function CornerBlock({ boxer, corner, size, note, withdrawn }: CornerBlockProps): ReactNode {
   const { t } = useTranslation();
   const { tw } = useLook();
   const { wide, px, type } = useBoardScale();
@@ -39,7 +41,8 @@ export function CornerBlock({ boxer, corner, size, note }: CornerBlockProps): Re
         <Text color={corner} weight="semibold">
           {t(`boxing.corner.${corner}`)}
         </Text>
-        {` · ${note ?? boxer.club.name}`}
+        {' · '}
+        {withdrawn ? <WithdrawnMark /> : (note ?? boxer.club.name)}
       </Text>
     </Touch>
   );

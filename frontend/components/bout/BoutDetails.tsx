@@ -80,7 +80,7 @@ export function BoutDetails({ bout, freshness }: { bout: BoutDetail; freshness: 
             <QueueLines bout={bout} hall={hallNow(bout, now)} stale={stale} />
           </View>
         )}
-        <BoutFacts bout={bout} />
+        <BoutFacts bout={bout} now={now} />
       </Card>
       <RowGroup>
         <ListRow

@@ -1,20 +1,20 @@
 import type { BoutDetail } from '@boxing/core/schemas/public';
 import { clockOf } from '@boxing/core/time';
-import { isOver } from '@boxing/core/tournament/bouts';
+import { isOver, ownTime } from '@boxing/core/tournament/bouts';
 import { fullName, stageName } from '@boxing/core/wording/boxing';
 import { fullDate } from '@boxing/core/wording/dates';
 import { capitalized } from '@boxing/core/wording/phrases';
-import { estimatedClock } from '@boxing/core/wording/standing';
+import { estimatedClock } from '@boxing/core/wording/start';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DetailRow } from '../kit';
 
-export function BoutFacts({ bout }: { bout: BoutDetail }): ReactNode {
+export function BoutFacts({ bout, now }: { bout: BoutDetail; now: number }): ReactNode {
   const { t } = useTranslation();
-  const { day, plannedAt, ring, number, resultType } = bout;
+  const { day, ring, number, resultType } = bout;
   const winner = [bout.red, bout.blue].find(({ id }) => id === bout.winnerId);
-  const estimated = estimatedClock(bout);
+  const [plannedAt, estimated] = [ownTime(bout), estimatedClock(bout, now)];
   // What a bout still lacks may yet be set; what a past one lacked is of no interest.
   const row = (label: string, value: string | null | false): ReactNode =>
     (value || !isOver(bout)) && <DetailRow label={label} value={value || t('following.bout.notSet')} />;
@@ -28,7 +28,7 @@ export function BoutFacts({ bout }: { bout: BoutDetail }): ReactNode {
         />
       )}
       {row(t('following.bout.day'), day && fullDate(t, day))}
-      {row(t('following.bout.plannedTime'), plannedAt && clockOf(plannedAt))}
+      {(plannedAt || !estimated) && row(t('following.bout.plannedTime'), plannedAt && clockOf(plannedAt))}
       {estimated && (
         <DetailRow
           label={t('following.bout.estimate')}

@@ -1,7 +1,7 @@
 import type { BoutDetail } from '@boxing/core/schemas/public';
 import { HOUR } from '@boxing/core/time';
 import { durationText } from '@boxing/core/wording/dates';
-import { timeToStart } from '@boxing/core/wording/standing';
+import { timeToStart } from '@boxing/core/wording/start';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CountdownRing } from '../kit';

@@ -1,4 +1,5 @@
 import type { Bout } from '@boxing/core/schemas/public';
+import { isWithdrawn } from '@boxing/core/tournament/bouts';
 import { capitalized } from '@boxing/core/wording/phrases';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +9,7 @@ import { useStack } from '../../app/routes';
 import { useFollowedIds } from '../../hooks/follows';
 import { Avatar, Icon, Pill, Text, Touch } from '../kit';
 import { useLook } from '../theme';
+import { WithdrawnMark } from '../tournament/WithdrawnMark';
 
 function CornerBlock({ bout, corner }: { bout: Bout; corner: 'red' | 'blue' }): ReactNode {
   const { t } = useTranslation();
@@ -30,7 +32,7 @@ function CornerBlock({ bout, corner }: { bout: Bout; corner: 'red' | 'blue' }): 
         </Text>
         <Text variant="h3">{fullName(boxer)}</Text>
         <Text variant="small" color="quiet">
-          {boxer.club.name}
+          {isWithdrawn(bout, boxer.id) ? <WithdrawnMark /> : boxer.club.name}
         </Text>
         {(won || followed) && (
           <View style={tw`flex-row flex-wrap gap-1.5 pt-1.5`}>

@@ -1,4 +1,5 @@
 import { clockOf } from '@boxing/core/time';
+import { ownTime } from '@boxing/core/tournament/bouts';
 import type { Branch } from '@boxing/core/tournament/tree';
 import { dayName } from '@boxing/core/wording/dates';
 import { capitalized, dotted } from '@boxing/core/wording/phrases';
@@ -32,7 +33,7 @@ function Place({ branch: { bout, bye, hidden }, today }: Pick<SubtreeProps, 'bra
   const { t } = useTranslation();
   const { tw } = useLook();
   if (bout) {
-    const { number, ring, day, plannedAt } = bout;
+    const [{ number, ring, day }, plannedAt] = [bout, ownTime(bout)];
     const title = number === null ? t('tournament.unnumbered') : t('boxing.boutNumber', { number });
     const details = dotted(
       day && dayName(t, day, today),

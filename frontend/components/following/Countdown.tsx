@@ -1,5 +1,5 @@
 import { HOUR } from '@boxing/core/time';
-import { countdownText, timeToStart, type AwaitedBout } from '@boxing/core/wording/standing';
+import { countdownText, timeToStart, type AwaitedBout } from '@boxing/core/wording/start';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Freshness } from '../../hooks/useFreshness';

@@ -1,15 +1,10 @@
 import type { Bout, BoxerRow, NextBout } from '@boxing/core/schemas/public';
-import { cornerOf } from '@boxing/core/tournament/bouts';
+import { awaitsResult, cornerOf } from '@boxing/core/tournament/bouts';
 import { outcomeText } from '@boxing/core/wording/boxing';
 import { dateRange } from '@boxing/core/wording/dates';
 import { capitalized, dotted } from '@boxing/core/wording/phrases';
-import {
-  decidingBout,
-  hallNow,
-  occasionText,
-  standingHint,
-  type HallNow,
-} from '@boxing/core/wording/standing';
+import { decidingBout, hallNow, occasionText, standingHint } from '@boxing/core/wording/standing';
+import type { HallNow } from '@boxing/core/wording/start';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -32,7 +27,7 @@ function NextBoutPanel({ bout, boxerId, hall, stale }: PanelProps<NextBout> & { 
   const { tw } = useLook();
   const stack = useStack();
   const corner = cornerOf(bout, boxerId);
-  const live = bout.status === 'called' && !stale;
+  const live = bout.status === 'called' && !stale && !awaitsResult(bout, hall.now);
   return (
     <Touch
       onPress={() => stack.push('Bout', { id: bout.id })}

@@ -8,7 +8,7 @@ import { useServerNow } from '../../hooks/useServerNow';
 import { useOffline } from '../../store/connection';
 import { Icon, Text } from '../kit';
 import { useLook } from '../theme';
-import { isFleeting, STANDING_LOOKS } from './standingLooks';
+import { accentOf, isFleeting, STANDING_LOOKS } from './standingLooks';
 
 interface StandingLineProps {
   boxer: Pick<BoxerRow, 'id' | 'standing'>;
@@ -23,8 +23,8 @@ export function StandingLine({ boxer, stale = false }: StandingLineProps): React
   const now = useServerNow(MINUTE);
   const { state, nextBout } = boxer.standing;
   const doubtful = (useOffline() || stale) && isFleeting(state);
-  const { icon, tone } = STANDING_LOOKS[state];
-  const accent = doubtful || tone === 'neutral' ? 'quiet' : tone === 'amber' ? 'amber' : 'green';
+  const { icon } = STANDING_LOOKS[state];
+  const accent = doubtful ? 'quiet' : accentOf(state);
   const line = standingLine(t, boxer, now);
   return (
     <View style={tw`flex-row gap-1.5`}>

@@ -1,7 +1,8 @@
 import { clockOf } from '@boxing/core/time';
+import { awaitsResult, isWithdrawn, ownTime } from '@boxing/core/tournament/bouts';
 import { stageName } from '@boxing/core/wording/boxing';
 import { capitalized, dotted } from '@boxing/core/wording/phrases';
-import { estimatedClock, hallDayName } from '@boxing/core/wording/standing';
+import { estimatedClock, startDayName } from '@boxing/core/wording/start';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -48,13 +49,15 @@ function Figure({ over, figure, under, end }: FigureProps): ReactNode {
 export function StartFigures({ bout, hall, stale }: AwaitedBoutProps): ReactNode {
   const { t } = useTranslation();
   const { tw } = useLook();
-  const planned = bout.plannedAt && clockOf(bout.plannedAt);
-  const estimated = estimatedClock(bout);
-  const day = bout.day && hallDayName(t, bout.day, hall);
+  const own = ownTime(bout);
+  const planned = own && clockOf(own);
+  const unscored = awaitsResult(bout, hall.now);
+  const estimated = estimatedClock(bout, hall.now);
+  const day = startDayName(t, bout, hall);
   const besidePlan = planned && t('following.plannedAt', { time: planned });
   return (
     <View style={tw`flex-row gap-2`}>
-      {bout.status === 'called' && !stale ? (
+      {bout.status === 'called' && !stale && !unscored ? (
         <Figure over={t('following.underWay')} figure={t('following.now')} under={besidePlan} />
       ) : estimated ? (
         <Figure
@@ -66,7 +69,13 @@ export function StartFigures({ bout, hall, stale }: AwaitedBoutProps): ReactNode
         <Figure
           over={day ?? t('following.when')}
           figure={planned}
-          under={t(planned ? 'following.planned' : 'following.noTime')}
+          under={
+            planned
+              ? t('following.planned')
+              : bout.status === 'called' || isWithdrawn(bout)
+                ? null
+                : t('following.noTime')
+          }
         />
       )}
       <Figure

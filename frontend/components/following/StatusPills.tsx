@@ -1,7 +1,8 @@
 import type { Standing } from '@boxing/core/schemas/public';
 import { standingName } from '@boxing/core/wording/boxing';
 import { dotted } from '@boxing/core/wording/phrases';
-import { hallNow, momentText, type AwaitedBout } from '@boxing/core/wording/standing';
+import { hallNow, momentText } from '@boxing/core/wording/standing';
+import type { AwaitedBout } from '@boxing/core/wording/start';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

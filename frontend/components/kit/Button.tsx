@@ -12,6 +12,8 @@ const VARIANTS = {
   secondary: { ink: 'text', box: 'bg-card border-line' },
   tinted: { ink: 'green', box: 'bg-greenFill border-greenFill' },
   danger: { ink: 'error', box: 'bg-errorFill border-errorFill' },
+  red: { ink: 'red', box: 'bg-redFill border-red' },
+  blue: { ink: 'blue', box: 'bg-blueFill border-blue' },
   plain: { ink: 'green', box: 'border-0' },
 } as const;
 const DISABLED = { ink: 'quiet', box: 'bg-line border-line' } as const;

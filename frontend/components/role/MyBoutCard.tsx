@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStack } from '../../app/routes';
 import { queries } from '../../hooks/queries';
-import { STANDING_REFRESH_MS, useFreshness } from '../../hooks/useFreshness';
+import { untilNextReading, useFreshness } from '../../hooks/useFreshness';
 import { useLiveTournaments } from '../../hooks/useLive';
 import { useMe } from '../../hooks/useMe';
 import { FollowingCard } from '../following/FollowingCard';
@@ -14,7 +14,7 @@ import { Caption, ListRow, RowGroup, Skeleton } from '../kit';
 function OwnStanding({ boxerId }: { boxerId: string }): ReactNode {
   const { t } = useTranslation();
   const stack = useStack();
-  const card = useQuery({ ...queries.boxer(boxerId), refetchInterval: STANDING_REFRESH_MS });
+  const card = useQuery({ ...queries.boxer(boxerId), refetchInterval: untilNextReading });
   const freshness = useFreshness(card);
   const { tournament, category } = card.data?.standing ?? {};
   useLiveTournaments([tournament?.id]);

@@ -1,32 +1,53 @@
-import type { Bout } from '@boxing/core/schemas/public';
-import { clockOf } from '@boxing/core/time';
+import { withOutlook } from '@boxing/core/ring/outlook';
+import type { Bout, RingQueue } from '@boxing/core/schemas/public';
+import { clockOf, MINUTE } from '@boxing/core/time';
+import { ownTime } from '@boxing/core/tournament/bouts';
 import { stageName, weightClassName } from '@boxing/core/wording/boxing';
 import { capitalized, dotted } from '@boxing/core/wording/phrases';
 import { ownTimeText } from '@boxing/core/wording/standing';
+import { estimatedClock, shownStart } from '@boxing/core/wording/start';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStack } from '../../app/routes';
+import { useServerNow } from '../../hooks/useServerNow';
 import { phoneOffsetAt } from '../../services/phoneClock';
-import { serverTime } from '../../services/serverClock';
-import { Button, Text } from '../kit';
+import { Banner, Button, Text } from '../kit';
 import { useLook } from '../theme';
 import { PairCard } from '../tournament/PairCard';
+import type { Note } from './items';
 
-export function ScheduleRow({ bout }: { bout: Bout }): ReactNode {
+export function ScheduleRow({ bout, queue }: { bout: Bout; queue: RingQueue | undefined }): ReactNode {
   const { t } = useTranslation();
-  const { plannedAt, number, ring, category, stage } = bout;
+  const now = useServerNow(MINUTE);
+  const awaited = withOutlook(bout, queue);
+  const { number, ring, category, stage } = bout;
+  const [start, estimated, planned] = [shownStart(awaited, now), estimatedClock(awaited, now), ownTime(bout)];
   const title = dotted(
-    plannedAt && clockOf(plannedAt),
+    estimated ? `≈\u00A0${estimated}` : start && clockOf(start),
     number === null ? t('tournament.unnumbered') : t('boxing.boutNumber', { number }),
   );
   const details = dotted(
-    plannedAt && ownTimeText(t, plannedAt, phoneOffsetAt(plannedAt), serverTime()),
+    estimated && planned && t('following.plannedAt', { time: clockOf(planned) }),
+    start && ownTimeText(t, start, phoneOffsetAt(start), now),
     ring === null ? t('following.noRing') : t('boxing.ring', { ring }),
     weightClassName(t, category.weightClass),
     stageName(t, stage),
   );
-  return <PairCard bout={bout} title={capitalized(title)} details={details} />;
+  return <PairCard bout={awaited} title={capitalized(title)} details={details} />;
+}
+
+/** What stands between a ring's bouts. */
+export function RingNote({ note, at }: Pick<Note, 'note' | 'at'>): ReactNode {
+  const { t } = useTranslation();
+  if (note === 'hidden')
+    return <Banner icon="hourglass-empty" tone="neutral" text={t('tournament.hiddenPair')} />;
+  const title = capitalized(t(`following.${note}`, { time: clockOf(at) }));
+  return note === 'opensAt' ? (
+    <Banner icon="schedule" tone="green" title={title} />
+  ) : (
+    <Banner icon="pause-circle-outline" title={title} />
+  );
 }
 
 interface RingHeadingProps {

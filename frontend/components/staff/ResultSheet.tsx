@@ -1,77 +1,104 @@
-import { Refusal } from '@boxing/core/refusal';
 import type { BoutPatch } from '@boxing/core/schemas/organizer';
 import type { Bout } from '@boxing/core/schemas/public';
 import type { Translate } from '@boxing/core/texts/translator';
-import { cornerOf } from '@boxing/core/tournament/bouts';
+import { cornerOf, isOver, pairOf } from '@boxing/core/tournament/bouts';
 import { RESULT_TYPES } from '@boxing/core/vocabulary';
-import { fullName, ringAndNumber } from '@boxing/core/wording/boxing';
-import { capitalized, dotted } from '@boxing/core/wording/phrases';
+import { fullName, outcomeText } from '@boxing/core/wording/boxing';
+import { dotted } from '@boxing/core/wording/phrases';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useBoutChange } from '../../hooks/useBoutChange';
-import { failureText } from '../../services/failureText';
+import { changeBout, useSheetWrite } from '../../hooks/staff';
 import { ChoiceRow } from '../coach/ChoiceRow';
-import { Avatar, Button, Caption, Chips, Confirm, FieldError, RowGroup, Sheet } from '../kit';
+import { Avatar, Banner, Button, Caption, Chips, FieldError, RowGroup, Sheet, Text } from '../kit';
+import { boutTitle, surnamesOf } from './wording';
 
-function question(
-  t: Translate,
-  bout: Bout,
-  { status, winnerId, resultType }: BoutPatch,
-): { title: string; text: string } {
-  if (!winnerId) {
-    const act = status === 'cancelled' ? 'cancel' : 'reopen';
-    return { title: `${t(`coach.staff.${act}`)}?`, text: t(`coach.staff.${act}Text`) };
-  }
-  const corner = cornerOf(bout, winnerId);
-  return {
-    title: t('coach.staff.winnerIs', { name: fullName(bout[corner]) }),
-    text: capitalized(
-      dotted(t(`boxing.corner.${corner}`), resultType && t(`boxing.resultType.${resultType}`)),
-    ),
-  };
+const UNDOINGS = { reopen: 'scheduled', cancel: 'cancelled' } as const;
+
+/** What must not have changed under the open sheet. A call or a move may. */
+function verdictOf(bout: Bout): string {
+  return [isOver(bout) && bout.status, bout.winnerId, bout.resultType, ...pairOf(bout).sort()].join();
 }
 
-function problemText(t: Translate, error: Error): string {
-  const number = error instanceof Refusal ? error.body.boutNumber : undefined;
-  return typeof number === 'number' ? t('coach.staff.reopenFirst', { number }) : failureText(t, error);
+function verdictText(t: Translate, bout: Bout): string {
+  const { winnerId } = bout;
+  if (winnerId) return `${fullName(bout[cornerOf(bout, winnerId)])}: ${outcomeText(t, bout, winnerId)}`;
+  return dotted(surnamesOf(bout), t(`boxing.boutStatus.${bout.status}`));
 }
 
-/** Scores, corrects, reopens or cancels a bout. Each asks first, since followers are told at once. */
-export function ResultSheet({ bout, onClose }: { bout: Bout; onClose: () => void }): ReactNode {
+interface ResultSheetProps {
+  bout: Bout;
+  /** The winner that was tapped to open it. */
+  tapped?: string;
+  onClose: () => void;
+}
+
+/** Scores, corrects, reopens or cancels a bout. Followers are told at once, so each names what it does first. */
+export function ResultSheet({ bout, tapped, onClose }: ResultSheetProps): ReactNode {
   const { t } = useTranslation();
-  const [winnerId, setWinnerId] = useState(bout.winnerId);
-  const [resultType, setResultType] = useState(bout.resultType ?? 'points');
-  const [asked, setAsked] = useState<BoutPatch>();
-  // A toast would lie under the sheet.
-  const { run, pending, error } = useBoutChange(bout, () => true);
-
-  async function send(patch: BoutPatch): Promise<void> {
-    if (await run(patch)) onClose();
-    else setAsked(undefined);
-  }
+  const [seen, setSeen] = useState(verdictOf(bout));
+  const [winnerId, setWinnerId] = useState(tapped ?? bout.winnerId);
+  const [resultType, setResultType] = useState(
+    bout.resultType ?? (bout.withdrawnIds?.length ? 'wo' : 'points'),
+  );
+  const [undoing, setUndoing] = useState<keyof typeof UNDOINGS>();
+  const title = boutTitle(t, bout);
+  const { save, pending, problem, close } = useSheetWrite(
+    title,
+    (patch: BoutPatch) => changeBout(bout, patch),
+    onClose,
+  );
+  const overtaken = !pending && verdictOf(bout) !== seen;
+  const winner = [bout.red, bout.blue].find(({ id }) => id === winnerId);
 
   const footer = (
     <>
-      <FieldError text={error ? problemText(t, error) : undefined} />
-      <Button
-        writes
-        title={t('coach.staff.record')}
-        disabled={!winnerId}
-        onPress={() => setAsked({ status: 'finished', winnerId, resultType })}
-      />
+      {overtaken ? (
+        <Banner
+          icon="warning-amber"
+          title={t('staff.overtaken')}
+          text={verdictText(t, bout)}
+          action={{ title: t('staff.changeAnyway'), onPress: () => setSeen(verdictOf(bout)) }}
+        />
+      ) : (
+        <FieldError text={problem} />
+      )}
+      {undoing ? (
+        <Button
+          writes
+          variant="danger"
+          title={t('staff.confirm')}
+          busy={pending}
+          disabled={overtaken}
+          onPress={() => save({ status: UNDOINGS[undoing] })}
+        />
+      ) : (
+        <Button
+          writes
+          title={winner ? t('staff.recordWin', { name: fullName(winner) }) : t('staff.record')}
+          busy={pending}
+          disabled={!winner || overtaken}
+          onPress={() => save({ status: 'finished', winnerId, resultType })}
+        />
+      )}
     </>
   );
+  if (undoing)
+    return (
+      <Sheet visible title={`${title}. ${t(`staff.${undoing}`)}?`} onClose={close} footer={footer}>
+        <Text>{t(`staff.${undoing}Text`)}</Text>
+        <Button
+          variant="secondary"
+          title={t('common.back')}
+          disabled={pending}
+          onPress={() => setUndoing(undefined)}
+        />
+      </Sheet>
+    );
   return (
-    <Sheet
-      visible
-      covered={Boolean(asked)}
-      title={capitalized(ringAndNumber(t, bout))}
-      onClose={onClose}
-      footer={footer}
-    >
-      <Caption>{t('coach.staff.winner')}</Caption>
-      <View role="radiogroup" aria-label={t('coach.staff.winner')}>
+    <Sheet visible title={title} onClose={close} footer={footer}>
+      <Caption>{t('staff.winner')}</Caption>
+      <View role="radiogroup" aria-label={t('staff.winner')}>
         <RowGroup>
           {(['red', 'blue'] as const).map((corner) => (
             <ChoiceRow
@@ -80,49 +107,33 @@ export function ResultSheet({ bout, onClose }: { bout: Bout; onClose: () => void
               subtitle={dotted(t(`boxing.corner.${corner}`), bout[corner].club.name)}
               leading={<Avatar person={bout[corner]} tone={corner} />}
               checked={winnerId === bout[corner].id}
+              disabled={pending}
               onPress={() => setWinnerId(bout[corner].id)}
             />
           ))}
         </RowGroup>
       </View>
-      <Caption>{t('coach.staff.how')}</Caption>
+      <Caption>{t('staff.how')}</Caption>
       <Chips
         wrap
-        label={t('coach.staff.how')}
+        label={t('staff.how')}
         options={RESULT_TYPES.map((value) => ({ value, title: t(`boxing.resultType.${value}`) }))}
         value={resultType}
+        disabled={pending}
         onChange={setResultType}
       />
-      {bout.status !== 'scheduled' && (
-        <Button
-          small
-          writes
-          variant="secondary"
-          title={t('coach.staff.reopen')}
-          onPress={() => setAsked({ status: 'scheduled' })}
-        />
-      )}
-      {bout.status !== 'cancelled' && (
-        <Button
-          small
-          writes
-          variant="danger"
-          title={t('coach.staff.cancel')}
-          onPress={() => setAsked({ status: 'cancelled' })}
-        />
-      )}
-      {asked && (
-        <Confirm
-          visible
-          writes
-          {...question(t, bout, asked)}
-          icon={asked.winnerId ? 'emoji-events' : 'warning-amber'}
-          danger={!asked.winnerId}
-          busy={pending}
-          confirmTitle={t('coach.staff.confirm')}
-          onConfirm={() => void send(asked)}
-          onClose={() => setAsked(undefined)}
-        />
+      {(['reopen', 'cancel'] as const).map(
+        (act) =>
+          bout.status !== UNDOINGS[act] && (
+            <Button
+              key={act}
+              small
+              variant={act === 'cancel' ? 'danger' : 'secondary'}
+              title={t(`staff.${act}`)}
+              disabled={pending}
+              onPress={() => setUndoing(act)}
+            />
+          ),
       )}
     </Sheet>
   );

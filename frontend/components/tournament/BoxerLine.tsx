@@ -7,6 +7,7 @@ import { useStack } from '../../app/routes';
 import { Icon, Text, Touch, type IconName } from '../kit';
 import { useLook } from '../theme';
 import { useIsMarked } from './FollowedMarks';
+import { WithdrawnMark } from './WithdrawnMark';
 
 interface BoxerLineProps {
   boxer: Corner;
@@ -14,6 +15,7 @@ interface BoxerLineProps {
   /** Stands before the club. */
   note?: string;
   outcome?: 'won' | 'lost';
+  withdrawn?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
 }
@@ -27,7 +29,15 @@ function Sign({ icon, label }: { icon: IconName; label: string }): ReactNode {
 }
 
 /** A boxer's name and club, which open the card. A followed boxer is tinted and marked. */
-export function BoxerLine({ boxer, corner, note, outcome, leading, trailing }: BoxerLineProps): ReactNode {
+export function BoxerLine({
+  boxer,
+  corner,
+  note,
+  outcome,
+  withdrawn,
+  leading,
+  trailing,
+}: BoxerLineProps): ReactNode {
   const { t } = useTranslation();
   const { tw } = useLook();
   const stack = useStack();
@@ -44,9 +54,9 @@ export function BoxerLine({ boxer, corner, note, outcome, leading, trailing }: B
         <Text variant="label" color={outcome === 'lost' ? 'quiet' : 'text'}>
           {fullName(boxer)}
         </Text>
-        <Text variant="tiny" color="quiet" numberOfLines={1}>
+        <Text variant="tiny" color="quiet" numberOfLines={withdrawn ? undefined : 1}>
           {lead && <Text color={corner}>{`${lead} · `}</Text>}
-          {boxer.club.name}
+          {withdrawn ? <WithdrawnMark /> : boxer.club.name}
         </Text>
       </View>
       {followed && <Sign icon="favorite" label={t('tournament.followed')} />}

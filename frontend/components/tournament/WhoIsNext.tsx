@@ -1,5 +1,5 @@
 import type { Advancing } from '@boxing/core/schemas/public';
-import { opponentOf } from '@boxing/core/tournament/bouts';
+import { isWithdrawn, opponentOf } from '@boxing/core/tournament/bouts';
 import { categoryName, stageName } from '@boxing/core/wording/boxing';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -33,6 +33,7 @@ function AdvancerRow({ boxer, stage, bout }: Advancer): ReactNode {
         <BoxerLine
           boxer={opponentOf(bout, boxer.id)}
           note={t('following.opponent')}
+          withdrawn={isWithdrawn(bout)}
           leading={<Icon name="sports-mma" />}
         />
       )}

@@ -1,10 +1,12 @@
-import type { LiveEvent } from '@boxing/core/events';
+import type { LiveEvent, StandingsEvent } from '@boxing/core/events';
+import { isQueueOf } from '@boxing/core/ring/outlook';
 import type { Bout } from '@boxing/core/schemas/public';
 import { matchQuery, type Query } from '@tanstack/react-query';
 import { keys, type ScheduleFilter } from '../keys';
 import { queryClient } from '../queryClient';
 import { hearBout } from './newestBouts';
 import { refreshSoon } from './refresh';
+import { dataAfter, noteStandings } from './standings';
 
 function isUnder(query: Query, ...queryKey: readonly unknown[]): boolean {
   return matchQuery({ queryKey }, query);
@@ -14,11 +16,16 @@ function boutsOf(query: Query): Bout[] {
   return (query.state.data as { bouts: Bout[] } | undefined)?.bouts ?? [];
 }
 
-/** Any bout can move these: it changes who is next, how many pairs are ahead and the ring's pace. */
+/** Any bout can move these, and the stream does not say how. */
+function rereadAfterBouts(query: Query): boolean {
+  return isUnder(query, ...keys.search()) || query.meta?.live === true;
+}
+
 function holdsStandings(query: Query): boolean {
-  const root = String(query.queryKey[0]);
   return (
-    ['boxer', 'bout', 'search'].includes(root) || isUnder(query, ...keys.follows) || query.meta?.live === true
+    ['boxer', 'bout'].includes(String(query.queryKey[0])) ||
+    isUnder(query, ...keys.follows) ||
+    rereadAfterBouts(query)
   );
 }
 
@@ -37,8 +44,8 @@ function reorders(schedule: Query, bout: Bout): boolean {
 }
 
 /** Stores a query's data again, which swaps in the newest bouts. The copy is no fresher for that. */
-function patch(query: Query): void {
-  const { data, dataUpdatedAt, isInvalidated } = query.state;
+function patch(query: Query, data = query.state.data): void {
+  const { dataUpdatedAt, isInvalidated } = query.state;
   queryClient.setQueryData(query.queryKey, data, { updatedAt: dataUpdatedAt });
   if (isInvalidated) query.invalidate();
 }
@@ -53,7 +60,7 @@ function applyBout(bout: Bout): void {
 
   refreshSoon(
     (query) =>
-      holdsStandings(query) ||
+      rereadAfterBouts(query) ||
       isBracket(query) ||
       isUnder(query, ...keys.advancing(tournamentId)) ||
       (isSchedule(query) && reorders(query, bout)) ||
@@ -68,17 +75,43 @@ function applyBout(bout: Bout): void {
   }
 }
 
+function applyStandings(event: StandingsEvent): void {
+  noteStandings(event);
+  const outdated = new Set<Query>();
+  for (const query of queryClient
+    .getQueryCache()
+    .findAll({ predicate: ({ state }) => state.data !== undefined })) {
+    const data = dataAfter(query.queryKey, query.state.data, event);
+    if (data === query.state.data) continue;
+    // A copy that is on no screen may have missed earlier events.
+    if (data && query.isActive()) patch(query, data);
+    else outdated.add(query);
+  }
+  const isOnChangedRing = (bout: Bout): boolean => event.queues.some((queue) => isQueueOf(queue, bout));
+  refreshSoon(
+    (query) =>
+      outdated.has(query) ||
+      // A card also lists the boxer's bouts, and a bracket tells whether a called pair is still in the ring.
+      event.boxers.some(({ boxerId }) => isUnder(query, ...keys.boxer(boxerId))) ||
+      (isUnder(query, 'bracket') &&
+        boutsOf(query).some((bout) => bout.status === 'called' && isOnChangedRing(bout))),
+  );
+}
+
 function applyRefetch(tournamentId: string, categoryIds: string[] | null): void {
   refreshSoon((query) => {
     const [root, id] = query.queryKey;
     if (root === 'bracket') return categoryIds?.includes(String(id)) ?? true;
-    return root === 'tournaments' || id === tournamentId || holdsStandings(query);
+    if (root === 'tournaments' || root === 'boxer' || isUnder(query, ...keys.follows))
+      return categoryIds === null;
+    return id === tournamentId || holdsStandings(query);
   });
 }
 
 /** Brings the cache up to date with an event. */
 export function applyEvent(event: LiveEvent): void {
   if (event.type === 'bout') applyBout(event.bout);
+  if (event.type === 'standings') applyStandings(event);
   if (event.type === 'refetch') applyRefetch(event.tournamentId, event.categoryIds);
   if (event.type === 'alerts') refreshSoon((query) => isUnder(query, ...keys.inbox));
 }

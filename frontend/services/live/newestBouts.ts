@@ -14,6 +14,10 @@ export function hearBout(bout: Bout): boolean {
   return true;
 }
 
+export function heardBout(id: string): Bout | undefined {
+  return heard.get(id);
+}
+
 export function forgetHeardBouts(): void {
   heard.clear();
 }

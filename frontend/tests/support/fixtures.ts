@@ -6,9 +6,12 @@ import type {
   Category,
   Corner,
   NextBout,
+  RingQueue,
+  Schedule,
   Standing,
   Tournament,
 } from '@boxing/core/schemas/public';
+import { queuesFrom } from '../../services/cacheUpgrade';
 
 export const ALI: Corner = {
   id: 'b1',
@@ -111,5 +114,20 @@ export const aMe = (changes: Partial<Me> = {}): Me => ({
   alertTypes: ['ring', 'schedule', 'bracket', 'result'],
   messengerAlerts: false,
   messengerAvailable: false,
+  ...changes,
+});
+
+export const aQueue = (changes: Partial<RingQueue> = {}): RingQueue => ({
+  ...aSchedule([aBout()]).queues[0],
+  ...changes,
+});
+
+export const aSchedule = (bouts: Bout[]): Schedule => ({ bouts, queues: queuesFrom(bouts, 0) });
+
+export const aStandingsEvent = (changes = {}) => ({
+  type: 'standings',
+  tournamentId: 't1',
+  boxers: [],
+  queues: [],
   ...changes,
 });

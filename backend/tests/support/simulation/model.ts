@@ -12,6 +12,7 @@ export interface ModelBout {
   turn: number;
   /** How long it takes at an ordinary pace. */
   minutes: number;
+  opens: boolean;
   postponed?: boolean;
   pairedAt: number;
   status: string;

@@ -59,8 +59,9 @@ export function planOf(luck: Luck, size: { boxers: number; days: number; rings: 
       ...bout,
       ...{ number: index + 1, day: addDays(FIRST_DAY, day), ring },
       plannedTime: ring === TIMED_RING ? hallClock(turn) : printsOpening ? hallClock(opening) : null,
-      // These two are the hall's own knowledge, which the server's schema drops.
+      // These are the hall's own knowledge, which the server's schema drops.
       turn,
+      opens: ring === 2 && printsOpening,
       minutes: children.some(({ id }) => id === bout.categoryId) ? CHILDREN.minutes : SLOT_MINUTES,
     };
   });

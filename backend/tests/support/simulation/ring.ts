@@ -12,7 +12,7 @@ export interface Hall {
   model: Model;
   /** When each bout truly began, which the server may never be told. */
   trueStarts: Map<string, number>;
-  /** The bouts that staff brought forward. */
+  /** The bouts that were brought forward, by staff or because the pair before them could not box yet. */
   outOfTurn: Set<string>;
   counts: Record<'breaks' | 'reorderings', number>;
   /** Sends a secretary's write, and tells whether it was accepted. */
@@ -24,6 +24,8 @@ export interface Hall {
 export class Ring {
   private freeAt: number;
   private readonly pace: number;
+  /** The turn of the last bout that went by the list. */
+  private reached = 0;
   private boxing: ModelBout | undefined;
   private readonly unentered: ModelBout[] = [];
 
@@ -65,20 +67,40 @@ export class Ring {
       await this.hall.patch(next, { status: 'called' });
     if (this.habit === 'prepares and calls' && onDeck) await this.hall.patch(onDeck, { status: 'preparing' });
     trueStarts.set(next.id, now);
+    if (
+      this.waiting(day).some(
+        (bout) =>
+          bout.turn < next.turn &&
+          (bout.pair || bout.turn > this.reached) &&
+          !bout.postponed &&
+          !next.postponed,
+      )
+    )
+      this.hall.outOfTurn.add(next.id);
+    if (!next.postponed) this.reached = next.turn;
     this.boxing = next;
     const share = luck.chance(0.15) ? luck.between(0.3, 0.7) : luck.between(0.9, 1.15);
     const stall = luck.chance(0.02) ? luck.between(10, 30) : 0;
     this.freeAt = now + (next.minutes * this.pace * share + stall) * MINUTE;
   }
 
+  /** Hidden ones too, but no bye. */
+  private waiting(day: string) {
+    const { model, trueStarts } = this.hall;
+    const roundOf = (id: string) => model.categories.find((category) => category.id === id)!.round;
+    return model.bouts
+      .filter(
+        (bout) => isOpen(bout) && bout.day === day && bout.ring === this.number && !trueStarts.has(bout.id),
+      )
+      .filter((bout) => bout.pair || bout.round > roundOf(bout.categoryId));
+  }
+
   /** The pairs that could box now, in the hall's own order. */
   private ready(now: number, day: string) {
-    const { model, trueStarts } = this.hall;
     const rank = (bout: ModelBout) =>
       bout.status === 'preparing' ? 0 : bout.postponed && this.number !== TIMED_RING ? 1 : 2;
-    return model.bouts
-      .filter((bout) => bout.pair && isOpen(bout) && bout.day === day && bout.ring === this.number)
-      .filter((bout) => !trueStarts.has(bout.id) && this.mayStart(bout, now))
+    return this.waiting(day)
+      .filter((bout) => bout.pair && this.mayStart(bout, now))
       .sort((a, b) => rank(a) - rank(b) || a.turn - b.turn);
   }
 

@@ -96,6 +96,8 @@ export class Simulation implements Hall {
     if (bout.status === 'finished') this.counts.corrections += 1;
     const category = this.model.categories.find(({ id }) => id === bout.categoryId)!;
     this.oracle.write(category, this.now, () => Object.assign(bout, changes));
+    // A result also teaches the other rings' estimates, which a sweep notices seconds later.
+    await this.site.alerts.runDue();
     this.oracle.look(this.now);
     if (this.luck.chance(0.1)) await send().then(() => (this.counts.repeats += 1));
     return true;
@@ -183,6 +185,8 @@ export class Simulation implements Hall {
 
   /** A pair list's bout may go to the end of the other list. Any may be postponed to a time, on any ring. */
   private async move(bout: ModelBout, today: ModelBout[]) {
+    // A new time on the row that carries a list's opening would move the whole session.
+    if (bout.opens) return;
     const ring = Math.ceil(this.luck.between(0, this.size.rings));
     const joinsEnd = bout.plannedTime === null && ring !== bout.ring && ring !== TIMED_RING;
     const turn = joinsEnd

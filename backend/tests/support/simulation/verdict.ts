@@ -36,11 +36,11 @@ export async function simulate(engine: Engine, size: Size) {
     }
   }
 
-  const { counts, oracle, trueStarts } = simulation;
+  const { counts, oracle, trueStarts, outOfTurn } = simulation;
   const alerts: Record<string, number> = {};
   for (const { type, drift } of oracle.fans.flatMap((fan) => fan.expected)) {
     const kind = drift ? 'drift' : type;
     alerts[kind] = (alerts[kind] ?? 0) + 1;
   }
-  return { faults, alerts, counts, fans: oracle.fans, trueStarts };
+  return { faults, alerts, counts, fans: oracle.fans, trueStarts, outOfTurn };
 }
