@@ -1,4 +1,5 @@
 import type { History } from './estimate/history';
+import { holdOf, nextIndex, openingOf } from './estimate/holds';
 import type { Experience, Nominal } from './estimate/lengths';
 import { middleMean } from './estimate/statistics';
 import type { Plan } from './ring/plan';
@@ -36,7 +37,7 @@ export interface Expected<T> {
   opensAt: number | null;
   /** The ring is running, and may take this pair as soon as it is free. */
   isNext: boolean;
-  /** The start slides with the clock, because a mark is overdue. */
+  /** The start slides with the clock, because a mark is overdue or the ring keeps passing this pair over. */
   stalled: boolean;
   /** It may well be boxing already, on a ring whose calls are not marked. */
   mayBeBoxing: boolean;
@@ -71,22 +72,6 @@ function freeAt({ last, changeover }: History, lengthOf: (bout: Nominal) => numb
   return last.status === 'called' ? last.calledAt! + lengthOf(last) : last.finishedAt! + changeover;
 }
 
-/** Which waiting pair the ring takes at `at`: the first, except that one that was moved to a time goes by the clock. */
-function nextIndex(
-  waiting: readonly QueuedBout[],
-  at: number,
-  heldUntil: (bout: QueuedBout) => number,
-): number {
-  const first = waiting[0]!;
-  const [from, until] = [Math.max(at, first.sessionAt ?? at), heldUntil(first)];
-  if (first.status === 'preparing' || (!first.inPairList && until <= from)) return 0;
-  const due = waiting.findIndex((bout) => bout.movedTo !== null && heldUntil(bout) <= from);
-  if (due >= 0 || until <= from) return Math.max(0, due);
-  const fitsBefore = ({ movedTo, sessionAt, length }: QueuedBout): boolean =>
-    movedTo === null && Math.max(from, sessionAt ?? from) + length / 2 < until;
-  return Math.max(0, waiting.findIndex(fitsBefore));
-}
-
 /**
  * The waiting bouts of one ring's day, which is given in running order, each with its expected start. From the ring's
  * last mark, or else the session's opening, each takes its expected length.
@@ -109,23 +94,20 @@ export function forecast<T extends QueuedBout>(
   const undisturbed = !history && !opensLate && resumesAt === null && !waiting.some(({ placed }) => placed);
   const unmarked = history?.unmarked ?? (opensLate ? 0 : 1);
   const idle = history?.last.status === 'finished' && unmarked === 0;
-  const heldUntil = ({ movedTo }: QueuedBout): number =>
-    (movedTo ?? -Infinity) - (history?.beforeMovedTime ?? 0);
 
   let next = Math.max(history ? freeAt(history, lengthOf) : -Infinity, resumesAt ?? -Infinity);
   let [ahead, held, running, stalled] = [0, 0, history !== null && (resumesAt ?? now) <= now, false];
   const expected: Expected<T>[] = [];
   while (waiting.length > 0) {
-    const turn = waiting.splice(nextIndex(waiting, next, heldUntil), 1)[0]!;
-    const unopened = turn.sessionAt !== null && turn.sessionAt > (history?.sessionAt ?? -Infinity);
-    const opensAt = unopened ? turn.sessionAt : null;
+    const turn = waiting.splice(nextIndex(waiting, next, history), 1)[0]!;
+    const [opensAt, hold] = [openingOf(turn, history), holdOf(turn, history)];
     if (turn.forfeited) {
       expected.push({ ...UNFORESEEN, turn, opensAt });
       continue;
     }
     // A break soaks up a delay, and is not cut short for a ring that runs early.
     const summonedEarly = turn.movedTo !== null && turn.status === 'preparing';
-    const notBefore = summonedEarly ? -Infinity : Math.max(opensAt ?? -Infinity, heldUntil(turn));
+    const notBefore = summonedEarly ? -Infinity : Math.max(opensAt ?? -Infinity, hold);
     const opens = notBefore > next;
     if (opens) [next, running, stalled] = [notBefore, running && notBefore !== opensAt, false];
     // The first bout whose start would surely have been marked has not started: a stall pushes it, and all after it.
@@ -141,14 +123,14 @@ export function forecast<T extends QueuedBout>(
       opensAt,
       // Pairs that wait for a time drop behind if the ring frees early, so the order is in doubt for one more.
       isNext: running && !opens && ahead - held <= unmarked + Math.min(held, 1),
-      stalled,
+      stalled: stalled || isPassedOver(turn),
       mayBeBoxing: ahead < unmarked && next <= now,
     });
     // It may be called at any moment, but nobody else should count on the time that it would take.
     if (isPassedOver(turn)) continue;
     next += lengthOf(turn) * (opens && turn.inPairList ? experience.openerShare : 1);
     ahead += 1;
-    if (heldUntil(turn) > now) held += 1;
+    if (hold > now) held += 1;
   }
   return expected;
 }

@@ -1,9 +1,11 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from 'playwright-core';
+import { mostUrgentFirst } from '../core/following/urgency';
 import { at, lines, tournamentOf } from '../core/tests/support/tournaments';
 import { translator } from '../core/texts/translator';
 import { LANGUAGES, STANDING_STATES } from '../core/vocabulary';
 import { fullName, outcomeText, standingName } from '../core/wording/boxing';
+import { briefStanding } from '../core/wording/standing';
 import { accessibilityProblems, expect, seeText, signInOnPage, test } from './support';
 import { BOXER_IN, stageEveryStanding } from './support/everyStanding';
 

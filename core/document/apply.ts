@@ -1,5 +1,5 @@
 import { invalidFields } from '../refusal';
-import { relisted } from '../ring/reorder';
+import { relisted } from '../ring/relisting';
 import {
   boxerFields,
   categoryFields,

@@ -1,5 +1,12 @@
 import { compareKnown } from '../tournament/bouts';
-import { allBouts, type BoutRecord, type DayEdits, type TournamentState } from '../tournament/records';
+import {
+  allBouts,
+  withRing,
+  type BoutRecord,
+  type DayEdits,
+  type TournamentState,
+  type TurnEdit,
+} from '../tournament/records';
 
 export interface RingDay {
   day: string;
@@ -28,4 +35,19 @@ export function ringDaysOf(state: TournamentState): Map<string, RingDay> {
 
 export function editsOf({ rings }: TournamentState, { day, ring }: Pick<RingDay, 'day' | 'ring'>): DayEdits {
   return rings.get(ring)?.edits[day] ?? NO_EDITS;
+}
+
+/** `turns` is in running order. */
+export function withEdits(
+  state: TournamentState,
+  place: Pick<RingDay, 'day' | 'ring'>,
+  turns: [slotId: string, edit: TurnEdit][],
+  vacated = editsOf(state, place).vacated,
+): TournamentState {
+  const edited = turns.filter(([, edit]) => Object.keys(edit).length > 0);
+  if (edited.length + vacated.length === 0 && editsOf(state, place) === NO_EDITS) return state;
+  const order = edited.some(([, { joins }]) => joins) ? turns.map(([slotId]) => slotId) : [];
+  return withRing(state, place.ring, ({ edits }) => ({
+    edits: { ...edits, [place.day]: { order, turns: Object.fromEntries(edited), vacated } },
+  }));
 }

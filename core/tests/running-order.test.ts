@@ -137,6 +137,13 @@ describe('moves', () => {
     expect(hall.queue()).toBe('2 11:30');
   });
 
+  test('a time that a document gives to one row proves a postponement once the ring boxes on without it', () => {
+    const hall = listOf(4);
+    hall.put({ bouts: [{ id: listedId(2), plannedTime: '11:30' }] });
+    hall.results({ 1: '10:10', 3: '10:20' });
+    expect(hall.queue()).toBe('4 10:20, 2 11:30');
+  });
+
   test('two pairs postponed to one time both come then, and hold up nobody who can box sooner', () => {
     const document = pairListOf(6);
     document.bouts[5].ring = 2;

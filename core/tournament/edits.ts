@@ -1,5 +1,5 @@
 import { found, Refusal } from '../refusal';
-import { relisted } from '../ring/reorder';
+import { relisted } from '../ring/relisting';
 import { hasBegun } from './bouts';
 import {
   allBouts,

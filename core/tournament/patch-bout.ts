@@ -1,6 +1,7 @@
 import { found, invalidFields, Refusal } from '../refusal';
 import { withBreak } from '../ring/breaks';
-import { placed, relisted } from '../ring/reorder';
+import { placed } from '../ring/placing';
+import { relisted } from '../ring/relisting';
 import type { BoutPatch } from '../schemas/organizer';
 import { hallDay } from '../time';
 import { hasBegun } from './bouts';

@@ -89,7 +89,7 @@ export function StaffBout({ bout, today, onTop, singleTap, onOpen }: StaffBoutPr
             variant={variant}
             label={`${action.title}: ${title}`}
             disabled={disabled || pending}
-            style={tw`grow px-1.5`}
+            style={tw.style('grow px-1.5', status === 'called' && 'basis-2/5')}
           />
         ))}
       </View>

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStack } from '../../app/routes';
 import { useServerNow } from '../../hooks/useServerNow';
+import { serverTime } from '../../services/serverClock';
 import { Card, Pill, Text, Touch } from '../kit';
 import { useLook } from '../theme';
 import { BoxerLine } from './BoxerLine';
@@ -43,8 +44,9 @@ export function PairCard({ bout, title, details, action, children }: PairCardPro
   const stack = useStack();
   const outcomeOf = (id: string) =>
     bout.winnerId === null ? undefined : bout.winnerId === id ? 'won' : 'lost';
+  const inRing = bout.status === 'called' && !awaitsResult(bout, serverTime());
   return (
-    <Card style={tw`overflow-hidden p-0`}>
+    <Card style={tw.style('overflow-hidden p-0', inRing && 'border-brand')}>
       <View style={tw`flex-row items-center border-b border-line`}>
         <Touch
           onPress={() => stack.push('Bout', { id: bout.id })}

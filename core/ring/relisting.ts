@@ -1,16 +1,12 @@
-import { invalidFields } from '../refusal';
 import {
   allBouts,
   changedBouts,
-  withRing,
   type BoutRecord,
   type DayEdits,
   type TournamentState,
   type TurnEdit,
-  type WriteMoment,
 } from '../tournament/records';
-import { editsOf, NO_EDITS, ringDayKey, ringDaysOf, type RingDay } from './ring-days';
-import { RunningOrder } from './running-order';
+import { editsOf, ringDayKey, ringDaysOf, withEdits, type RingDay } from './ring-days';
 import { byNumber, listedTurns, type Turn } from './turns';
 
 /** What a write stores about the running order, beyond the bouts' own numbers and times. */
@@ -21,20 +17,6 @@ type Place = Pick<RingDay, 'day' | 'ring'>;
 export interface SingleMove {
   /** It names the bout's number, which is then its place. */
   numbered: boolean;
-}
-
-function withEdits(
-  state: TournamentState,
-  place: Place,
-  turns: [slotId: string, edit: TurnEdit][],
-  vacated = editsOf(state, place).vacated,
-): TournamentState {
-  const edited = turns.filter(([, edit]) => Object.keys(edit).length > 0);
-  if (edited.length + vacated.length === 0 && editsOf(state, place) === NO_EDITS) return state;
-  const order = edited.some(([, { joins }]) => joins) ? turns.map(([slotId]) => slotId) : [];
-  return withRing(state, place.ring, ({ edits }) => ({
-    edits: { ...edits, [place.day]: { order, turns: Object.fromEntries(edited), vacated } },
-  }));
 }
 
 function sameListing(a: BoutRecord | undefined, b: BoutRecord | undefined): boolean {
@@ -159,31 +141,4 @@ export function relisted(
 ): TournamentState {
   const relists = changedBouts(before, after).some(([was, is]) => !sameListing(was, is));
   return relists ? new Relisting(before, after, single).result() : after;
-}
-
-/** Makes a waiting bout the `place`-th of those that wait on its ring, counting from 1. */
-export function placed(
-  state: TournamentState,
-  bout: BoutRecord,
-  place: number,
-  { now, birthYear }: WriteMoment,
-): TournamentState {
-  const order = new RunningOrder(state, birthYear);
-  const ringDay = order.ringDayOf(bout);
-  const waiting = ringDay ? order.queueAt(ringDay, now).waiting.map(({ turn }) => turn) : [];
-  const own = waiting.find((turn) => turn.bout === bout);
-  if (!ringDay || !own) throw invalidFields([['place', 'Only a bout that waits on a ring has a place.']]);
-  if (waiting.indexOf(own) === Math.min(place, waiting.length) - 1) return state;
-
-  const others = waiting.filter((turn) => turn !== own);
-  const ahead = others.slice(0, place - 1);
-  // A bout that was moved to a time drifts through the queue, so it makes a poor neighbour.
-  const previous = ahead.filter(({ movedTo }) => movedTo === null).at(-1) ?? ahead.at(-1);
-  const neighbour = previous ?? others[0]!;
-  const joins = neighbour.edit.joins ?? (previous ? 'previous' : 'next');
-  const turns: Turn[] = order.turns(ringDay).filter((turn) => turn !== own);
-  turns.splice(turns.indexOf(neighbour) + (previous ? 1 : 0), 0, { ...own, edit: { ...own.edit, joins } });
-  const edits = new Map(turns.map((turn) => [turn.bout.slotId, turn.edit]));
-  const byes = Object.entries(editsOf(state, ringDay).turns).filter(([slotId]) => !edits.has(slotId));
-  return withEdits(state, ringDay, [...edits, ...byes]);
 }
