@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactNode, Ref } from 'react';
-import { View } from 'react-native';
+import { useLayoutEffect, useRef, type ReactNode, type Ref } from 'react';
+import { View, type ViewProps } from 'react-native';
 import { useLook } from '../theme';
 import { useScrollProps, type Refresh } from './Scroll';
 
@@ -9,6 +9,16 @@ interface ListProps<T> extends Omit<FlashListProps<T>, 'onRefresh'> {
   onRefresh?: Refresh;
   /** The space under each item and under the header. */
   gap?: number;
+}
+
+/** A measurement can arrive after its row has gone, and FlashList throws on it if the list has shrunk. */
+function Cell({ onLayout, ...rest }: ViewProps): ReactNode {
+  const report = useRef(onLayout);
+  useLayoutEffect(() => {
+    report.current = onLayout;
+    return () => void (report.current = undefined);
+  }, [onLayout]);
+  return <View {...rest} onLayout={(event) => report.current?.(event)} />;
 }
 
 /**
@@ -21,6 +31,7 @@ export function List<T>({ onRefresh, gap = 14, renderItem, ...rest }: ListProps<
     <View style={tw`-mx-5 flex-1`}>
       <FlashList
         {...useScrollProps(onRefresh)}
+        CellRendererComponent={Cell}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={tw`px-5 pb-4`}
         ListHeaderComponentStyle={{ paddingBottom: gap }}
