@@ -64,8 +64,16 @@ test.each(Object.keys(STORES))(
 
     const file = join(newFolder(), 'after.backup');
     await command(['backup', file], env);
-    const told = (await tablesIn(file)).alerts.map(({ bout_id, type }) => `${bout_id} ${type}`);
+    const { alerts } = await tablesIn(file);
+    const told = alerts
+      .filter(({ type }) => type !== 'schedule')
+      .map(({ bout_id, type }) => `${bout_id} ${type}`);
     expect(told.sort()).toEqual(bouts.flatMap(({ id }) => [`${id} result`, `${id} ring`]).sort());
+    // A pair that prepares behind others is also told as its start comes sooner, but of each start once.
+    const starts = alerts
+      .filter(({ type }) => type !== 'result')
+      .map(({ bout_id, planned_at }) => `${bout_id} ${planned_at}`);
+    expect(new Set(starts).size).toBe(starts.length);
 
     // A message that a kill caught on its way may go again, but under the same id.
     const sent = gateway.messages.filter(({ kind }) => kind === 'alert');

@@ -62,7 +62,7 @@ test('a called bout that was never scored is asked about', async () => {
 
 test.each([
   [['Следующей'], { status: 'preparing', place: 1 }],
-  [['Позже', /^Пара №49 ?Қасымов/], { place: 4 }],
+  [['Позже', 'Пара №49'], { place: 4 }],
   [['На другой ринг', 'Ринг 1 · в конец'], { ring: 1, status: 'scheduled' }],
   [['Поменять углы'], { redCorner: 'b2' }],
 ])('%s sends %o', async (taps, patch) => {
