@@ -1,5 +1,5 @@
 import { Refusal } from '@boxing/core/refusal';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { StaffPanel } from '../components/staff/StaffPanel';
 import { aBout, aMe, aSchedule, aTournament, backend, renderPart } from './support';
 
@@ -68,7 +68,9 @@ test.each([
 ])('%s sends %o', async (taps, patch) => {
   await openPanel([46, 47, 48, 49].map((number) => aBout({ id: `x${number - 46}`, number })));
   backend.on(WRITE, {});
-  for (const name of ['Порядок и углы: Пара №47', ...taps]) await press(name);
+  await press('Порядок и углы: Пара №47');
+  for (const name of taps)
+    fireEvent.press(within(await screen.findByLabelText(/^Пара №47 · /)).getByRole('button', { name }));
   await waitFor(() => expect(sent()).toEqual([{ ...patch, ifVersion: 1 }]));
 });
 
