@@ -86,7 +86,8 @@ export class Catalog {
       const state = delta.tournamentIds.has(id)
         ? (delta.reloaded.get(id) ?? withProgress(before!.state, delta.progress.get(id)))
         : undefined;
-      const after = state && new TournamentView(state, this.corner, this.birthYear);
+      const after =
+        state && new TournamentView(state, this.corner, this.birthYear, boutsOnly ? before : undefined);
       if (after) this.views.set(id, after);
       else this.views.delete(id);
       this.indexIds(id, before?.state, state);

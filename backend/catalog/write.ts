@@ -68,7 +68,13 @@ function openWrite({ catalog }: Context, tx: Queries, moment: WriteMoment): Cata
       const before = catalog.views.get(draft.tournament.id);
       const state = settle(draft, before?.state, moment);
       if (await storeTournament(tx, before?.state, state, moment)) {
-        const after = new TournamentView(state, corner, (id) => parseInt(boxerOf(id).birthDate));
+        const birthYear = (id: string): number => parseInt(boxerOf(id).birthDate);
+        const after = new TournamentView(
+          state,
+          corner,
+          birthYear,
+          savedBoxers.size === 0 ? before : undefined,
+        );
         await alertOnWrite(tx, { before, after, moment });
       }
       return state;

@@ -1,6 +1,6 @@
 import { oncePerKey } from '../once';
 import { MINUTE } from '../time';
-import { mean, middleMean } from './statistics';
+import { middleMean, sum } from './statistics';
 
 /** How long a bout is taken to hold the ring before anything has been measured. */
 export interface Nominal {
@@ -44,27 +44,43 @@ export function nominalLength(allotted: number | null, ageGroup: string, age: nu
   return { length: minutes * MINUTE, group: ageGroup };
 }
 
-/** Over a whole session stoppages and hold-ups count too, but not a lunch that nobody announced. */
-function meanPace(paces: number[]): number {
-  const longest = LONGEST_HOLD_UP * middleMean(paces);
-  return mean(paces.filter((pace) => pace <= longest));
+type Measured = Record<'timings' | 'openers', Timing[]>;
+
+/** Stands for all age groups together. */
+const ANY_AGE = Symbol('any age');
+type Pool = Timing['group'] | typeof ANY_AGE;
+
+function pacesIn(timings: readonly Timing[], pool: Pool, longest = Infinity): number[] {
+  return timings
+    .filter(({ group, pace }) => pace <= longest && (pool === ANY_AGE ? group !== null : group === pool))
+    .map(({ pace }) => pace);
 }
 
-export function experienceOf(days: readonly Record<'timings' | 'openers', Timing[]>[]): Experience {
+/** Takes all of a tournament's ring days, and gives for one of them what the others have shown. */
+export function experienceOf(days: readonly Measured[]): (own: Measured | null) => Experience {
   const timings = days.flatMap((day) => day.timings);
-  const pacesOf = oncePerKey((group: string | null) => {
-    const own = timings.filter((timing) => timing.group === group);
-    const related =
-      group === null || own.length >= ENOUGH ? own : timings.filter((timing) => timing.group !== null);
-    return related.length >= ENOUGH ? related.map(({ pace }) => pace) : [];
+  const totalOf = oncePerKey((pool: Pool) => {
+    // Over a whole session stoppages and hold-ups count too, but not a lunch that nobody announced.
+    const longest = LONGEST_HOLD_UP * middleMean(pacesIn(timings, pool));
+    const paces = pacesIn(timings, pool, longest);
+    return { longest, count: paces.length, total: sum(paces) };
   });
-  const pace = oncePerKey((group: string | null) =>
-    pacesOf(group).length > 0 ? meanPace(pacesOf(group)) : 1,
-  );
-  const shares = days.flatMap(({ openers }) => openers.map((opener) => opener.pace / pace(opener.group)));
-  return {
-    pace,
-    // Never above 1: a hall that opened late before may open on time today, and a parent must not be late for that.
-    openerShare: Math.min(1, middleMean([1, ...shares])),
+  return (own) => {
+    const meanIn = (pool: Pool): number | null => {
+      const { longest, count, total } = totalOf(pool);
+      const left = pacesIn(own?.timings ?? [], pool, longest);
+      return count - left.length < ENOUGH ? null : (total - sum(left)) / (count - left.length);
+    };
+    const pace = oncePerKey(
+      (group: string | null) => meanIn(group) ?? (group === null ? null : meanIn(ANY_AGE)) ?? 1,
+    );
+    const shares = days.flatMap((day) =>
+      day === own ? [] : day.openers.map((opener) => opener.pace / pace(opener.group)),
+    );
+    return {
+      pace,
+      // Never above 1: a hall that opened late before may open on time today, and a parent must not be late for that.
+      openerShare: Math.min(1, middleMean([1, ...shares])),
+    };
   };
 }

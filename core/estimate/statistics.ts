@@ -7,8 +7,12 @@ export function quantile(values: readonly number[], share: number): number | nul
   return below + (sorted[Math.ceil(place)]! - below) * (place % 1);
 }
 
+export function sum(values: readonly number[]): number {
+  return values.reduce((total, value) => total + value, 0);
+}
+
 export function mean(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
+  return sum(values) / values.length;
 }
 
 /** The mean of the middle half, which a stall or a knockout does not move. */

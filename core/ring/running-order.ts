@@ -1,20 +1,16 @@
-import { forecast, UNFORESEEN, type Expected, type QueuedBout } from '../estimate';
-import { readHistory, type History } from '../estimate/history';
-import { experienceOf, nominalLength } from '../estimate/lengths';
+import { forecast, UNFORESEEN, type Expected } from '../estimate';
+import { experienceOf } from '../estimate/lengths';
 import { once, oncePerKey } from '../once';
 import { DAY, hallDay, HOUR, MINUTE, minuteOf, nextMinute, startOfDay } from '../time';
 import { compareKnown, isWaiting } from '../tournament/bouts';
-import { hasWithdrawn } from '../tournament/participants';
-import { allBouts, type BoutRecord, type Break, type TournamentState } from '../tournament/records';
+import { allBouts, type BoutRecord, type TournamentState } from '../tournament/records';
+import { Courses, type QueuedTurn } from './courses';
 import { ringDayKey, ringDaysOf, type RingDay } from './ring-days';
-import { turnsOf, type Turn } from './turns';
 
 /** A ring that boxes past midnight is still on the day that it began, until it has been silent this long. */
 const OVERRUN = HOUR;
 /** Lets a bout that is called just before midnight be boxed to its end. */
 const LONGEST_BOUT = 20 * MINUTE;
-
-export type QueuedTurn = Turn & QueuedBout;
 
 /** A ring's day at one moment. */
 export interface Queue {
@@ -41,10 +37,15 @@ function latest(
  * the estimate and the alerts all read this. Its parts are worked out on first use.
  */
 export class RunningOrder {
+  private readonly courses: Courses;
+
   constructor(
     private readonly state: TournamentState,
-    private readonly birthYear: (boxerId: string) => number,
-  ) {}
+    birthYear: (boxerId: string) => number,
+    earlier?: RunningOrder,
+  ) {
+    this.courses = new Courses(state, birthYear, earlier?.courses);
+  }
 
   readonly ringDays: () => ReadonlyMap<string, RingDay> = once(() => ringDaysOf(this.state));
 
@@ -52,13 +53,13 @@ export class RunningOrder {
     return this.ringDays().get(ringDayKey(bout));
   }
 
-  readonly turns: (ringDay: RingDay) => QueuedTurn[] = oncePerKey((ringDay) =>
-    turnsOf(this.state, ringDay).map((turn) => this.queued(turn)),
-  );
+  turns(ringDay: RingDay): QueuedTurn[] {
+    return this.courses.of(ringDay).turns;
+  }
 
   turnOf(bout: BoutRecord): QueuedTurn | undefined {
     const ringDay = this.ringDayOf(bout);
-    return ringDay && this.turns(ringDay)[this.places(ringDay).get(bout) ?? -1];
+    return ringDay && this.turns(ringDay)[this.placeOf(bout) ?? -1];
   }
 
   /** Sorts by day, ring and turn. */
@@ -89,9 +90,9 @@ export class RunningOrder {
 
   private readQueue(ringDay: RingDay, now: number): Queue {
     const { utcOffset } = this.state.tournament;
-    const [turns, history, today] = [this.turns(ringDay), this.history(ringDay), hallDay(now, utcOffset)];
+    const [{ turns, history, breaks }, today] = [this.courses.of(ringDay), hallDay(now, utcOffset)];
     const over = ringDay.day < today && now > nextMinute((history?.markedAt ?? -Infinity) + OVERRUN);
-    const resumesAt = this.breaks(ringDay).at(-1)?.until ?? null;
+    const resumesAt = breaks.at(-1)?.until ?? null;
     const called = this.lastCall(ringDay.ring);
     // A pair from another day's list holds the ring all the same.
     const holdsRing =
@@ -105,7 +106,7 @@ export class RunningOrder {
         ? turns.filter(isWaiting).map((turn) => ({ ...UNFORESEEN, turn }))
         : forecast(
             turns,
-            { history, resumesAt, experience: this.experience(ringDay) },
+            { history, resumesAt, experience: this.experience()(history) },
             minuteOf(now) * MINUTE,
           ).map(notPast),
       previous: latest(
@@ -117,68 +118,22 @@ export class RunningOrder {
     };
   }
 
-  private readonly places = oncePerKey(
-    (ringDay: RingDay) => new Map(this.turns(ringDay).map(({ bout }, place) => [bout, place])),
-  );
-
   private placeOf(bout: BoutRecord): number | null {
     const ringDay = this.ringDayOf(bout);
-    return (ringDay && this.places(ringDay).get(bout)) ?? null;
+    return (ringDay && this.courses.of(ringDay).places.get(bout)) ?? null;
   }
+
+  private readonly calls = once(() => allBouts(this.state).filter(({ calledAt }) => calledAt !== null));
 
   private readonly lastCall = oncePerKey((ring: number) =>
     latest(
-      allBouts(this.state).filter((bout) => bout.ring === ring && bout.calledAt !== null),
+      this.calls().filter((bout) => bout.ring === ring),
       'calledAt',
       'calledIn',
     ),
   );
 
-  private breaks({ day, ring }: RingDay): Break[] {
-    const start = startOfDay(day, this.state.tournament.utcOffset);
-    return (
-      this.state.rings.get(ring)?.breaks.filter(({ from, until }) => until > start && from < start + DAY) ??
-      []
-    );
-  }
-
-  private readonly history: (ringDay: RingDay) => History | null = oncePerKey((ringDay) =>
-    readHistory(this.turns(ringDay), this.breaks(ringDay)),
+  private readonly experience = once(() =>
+    experienceOf([...this.ringDays().values()].flatMap((ringDay) => this.courses.of(ringDay).history ?? [])),
   );
-
-  private readonly experience = oncePerKey((ringDay: RingDay) =>
-    experienceOf(
-      [...this.ringDays().values()].flatMap((other) =>
-        other === ringDay ? [] : (this.history(other) ?? []),
-      ),
-    ),
-  );
-
-  /** The age of the group's oldest drawn boxer, which sets the length of its rounds. */
-  private readonly ageOf = oncePerKey((ageGroup: string): number | null => {
-    const years = [...this.state.categories.values()]
-      .flatMap(({ category }) => (category.ageGroup === ageGroup ? category.draw : []))
-      .flatMap((boxerId) => (boxerId ? this.birthYear(boxerId) : []));
-    return years.length > 0 ? parseInt(this.state.tournament.startDate) - Math.min(...years) : null;
-  });
-
-  private queued(turn: Turn): QueuedTurn {
-    const { bout, edit, allotted, movedTo } = turn;
-    const { status, resultType, calledAt, finishedAt } = bout;
-    const { categories, entries } = this.state;
-    const { ageGroup } = categories.get(bout.categoryId)!.category;
-    return {
-      ...turn,
-      status,
-      resultType,
-      calledAt,
-      finishedAt,
-      ...nominalLength(allotted, ageGroup, this.ageOf(ageGroup)),
-      placed: edit.joins !== undefined,
-      movedTo: edit.joins ? null : movedTo,
-      hidden: !bout.public,
-      forfeited:
-        bout.public && [bout.redBoxerId!, bout.blueBoxerId!].some((id) => hasWithdrawn(entries.get(id))),
-    };
-  }
 }

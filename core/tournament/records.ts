@@ -123,7 +123,10 @@ export function withRing(
 }
 
 export function allBouts(state: TournamentState): BoutRecord[] {
-  return [...state.categories.values()].flatMap(({ bouts }) => bouts);
+  const all: BoutRecord[] = [];
+  // Every write comes here several times, and `flatMap` is slow.
+  for (const { bouts } of state.categories.values()) all.push(...bouts);
+  return all;
 }
 
 /** Every boxer whom an entry or a draw names. */

@@ -36,8 +36,10 @@ export class TournamentView {
     readonly state: TournamentState,
     readonly corner: (boxerId: string) => Corner,
     birthYear: (boxerId: string) => number,
+    /** The view before a write that changed no boxer. It only saves work. */
+    earlier?: TournamentView,
   ) {
-    this.order = new RunningOrder(state, birthYear);
+    this.order = new RunningOrder(state, birthYear, earlier?.order);
   }
 
   get id(): string {
@@ -137,6 +139,7 @@ export class TournamentView {
     const queues = [...this.order.ringDays().values()].filter(isWanted).map((each) => this.queue(each, now));
     const bouts = this.listed()
       .filter(isWanted)
+      .sort(this.order.compare)
       .map(this.present)
       .map((bout) => ({ ...bout, estimatedAt: this.awaited(bout, now).estimatedAt }));
     return { bouts: inQueueOrder(bouts, queues), queues };
@@ -166,9 +169,7 @@ export class TournamentView {
   private readonly queues = new WeakMap<Queue, RingQueue>();
 
   private readonly listed = once(() =>
-    allBouts(this.state)
-      .filter((bout) => bout.public && bout.day !== null)
-      .sort(this.order.compare),
+    allBouts(this.state).filter((bout) => bout.public && bout.day !== null),
   );
 
   private readonly records = once(() => {

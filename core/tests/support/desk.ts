@@ -1,3 +1,4 @@
+import { expect } from 'vitest';
 import { applyDocument } from '../../document/apply';
 import { withBreak } from '../../ring/breaks';
 import { patchBout } from '../../tournament/patch-bout';
@@ -29,7 +30,11 @@ export function deskOf({ id, ...first }) {
     view: undefined as TournamentView,
     save(draft, when) {
       state = settle(draft, state, when);
-      desk.view = new TournamentView(state, corner, birthYear);
+      desk.view = new TournamentView(state, corner, birthYear, desk.view);
+      // What a view takes over from the one before it must never show.
+      expect(desk.view.schedule(desk.now)).toEqual(
+        new TournamentView(state, corner, birthYear).schedule(desk.now),
+      );
     },
     put(document) {
       const when = moment();
@@ -40,9 +45,9 @@ export function deskOf({ id, ...first }) {
         hasBout: () => false,
       };
       const applied = applyDocument(document, { id, state, lastSent, ...known }, when);
-      desk.save(applied.draft, when);
       for (const club of applied.clubs) clubs.set(club.id, club);
       for (const boxer of applied.boxers) boxers.set(boxer.id, boxer);
+      desk.save(applied.draft, when);
       lastSent = applied.sent;
     },
     patch(boutId, patch) {

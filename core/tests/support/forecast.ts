@@ -14,7 +14,7 @@ export function estimateStarts(bouts: BareBout[], now: number, tuning?: Tuning) 
     ...nominalLength(plan.allotted, '', null),
     ...{ placed: false, movedTo: null, forfeited: false, hidden: false },
   }));
-  const conditions = { history: readHistory(turns, []), resumesAt: null, experience: experienceOf([]) };
+  const conditions = { history: readHistory(turns, []), resumesAt: null, experience: experienceOf([])(null) };
   const starts = new Map(forecast(turns, conditions, now, tuning).map(({ turn, start }) => [turn, start]));
   return turns.map((turn) => starts.get(turn) ?? null);
 }
