@@ -1,5 +1,5 @@
 import type { History } from './estimate/history';
-import { holdOf, nextIndex, openingOf } from './estimate/holds';
+import { holdOf, openingOf, takerFrom } from './estimate/holds';
 import type { Experience, Nominal } from './estimate/lengths';
 import { middleMean } from './estimate/statistics';
 import type { Plan } from './ring/plan';
@@ -98,8 +98,9 @@ export function forecast<T extends QueuedBout>(
   let next = Math.max(history ? freeAt(history, lengthOf) : -Infinity, resumesAt ?? -Infinity);
   let [ahead, held, running, stalled] = [0, 0, history !== null && (resumesAt ?? now) <= now, false];
   const expected: Expected<T>[] = [];
+  const take = takerFrom(waiting, history);
   while (waiting.length > 0) {
-    const turn = waiting.splice(nextIndex(waiting, next, history), 1)[0]!;
+    const turn = take(next);
     const [opensAt, hold] = [openingOf(turn, history), holdOf(turn, history)];
     if (turn.forfeited) {
       expected.push({ ...UNFORESEEN, turn, opensAt });

@@ -19,20 +19,25 @@ export function holdOf(
   return leftBehind && plannedAt > history.markedAt ? plannedAt : -Infinity;
 }
 
-/** Which waiting pair a ring that is free at `at` takes: the first, except that a postponed one goes by the clock. */
-export function nextIndex(waiting: readonly QueuedBout[], at: number, history: History | null): number {
-  const soonest = (bout: QueuedBout): number => Math.max(at, openingOf(bout, history) ?? at);
-  const first = waiting[0]!;
-  const [from, until] = [soonest(first), holdOf(first, history)];
-  if (first.status === 'preparing' || (!first.inPairList && until <= from)) return 0;
-  const due = waiting
-    .map((bout) => holdOf(bout, history))
-    .findIndex((hold) => hold > -Infinity && hold <= from);
-  if (due >= 0 || until <= from) return Math.max(0, due);
-  return Math.max(
-    0,
-    waiting.findIndex(
-      (bout) => holdOf(bout, history) === -Infinity && soonest(bout) + bout.length / 2 < until,
-    ),
-  );
+/**
+ * Gives a function that removes from `waiting` the pair that a ring which is free at `at` takes: the first, except
+ * that a postponed one goes by the clock.
+ */
+export function takerFrom<T extends QueuedBout>(waiting: T[], history: History | null): (at: number) => T {
+  const postponed = new Set(waiting.filter((bout) => holdOf(bout, history) > -Infinity));
+  const chosenAt = (at: number): T => {
+    const soonest = (bout: T): number => Math.max(at, openingOf(bout, history) ?? at);
+    const first = waiting[0]!;
+    const [from, until] = [soonest(first), holdOf(first, history)];
+    if (first.status === 'preparing' || (!first.inPairList && until <= from)) return first;
+    const due = [...postponed].find((bout) => holdOf(bout, history) <= from);
+    if (due || until <= from) return due ?? first;
+    return waiting.find((bout) => !postponed.has(bout) && soonest(bout) + bout.length / 2 < until) ?? first;
+  };
+  return (at) => {
+    const bout = chosenAt(at);
+    postponed.delete(bout);
+    waiting.splice(waiting.indexOf(bout), 1);
+    return bout;
+  };
 }

@@ -187,6 +187,7 @@ describe('moves', () => {
               if (!(error instanceof Refusal)) throw error;
             }
             const { bouts, queues } = hall.view.schedule(hall.now);
+            expect(queues).toEqual(hall.freshView().schedule(hall.now).queues);
             const waiting = bouts.filter(({ status }) => status === 'scheduled' || status === 'preparing');
             expect(queues.flatMap((queue) => queue.waiting)).toEqual(waiting.map(({ id }) => id));
             for (const starts of queues.map((queue) => [hall.now / 1000, ...queue.starts.filter(Boolean)]))
