@@ -1,6 +1,6 @@
 import type { Expected } from '../estimate';
 import { HOUR, MINUTE } from '../time';
-import { isOver, isWithdrawn, ownTime } from '../tournament/bouts';
+import { isOver, isWithdrawn, ownTime, timeStillHolds } from '../tournament/bouts';
 import { driftOf, expectedStart } from '../tournament/standing';
 import { DRIFT_MINUTES, type AlertKind } from '../vocabulary';
 import type { AwaitedBout } from '../wording/start';
@@ -38,8 +38,7 @@ const ANOTHER_DAY = 8 * HOUR;
 
 /** An alert gives the start to the minute, and later ones are measured from what it gave. */
 export function toldStart(bout: AwaitedBout): number | null {
-  // A plan that the secretary has overtaken by hand says nothing about the time left.
-  const start = bout.status === 'scheduled' || bout.estimatedAt !== null ? expectedStart(bout) : null;
+  const start = timeStillHolds(bout) ? expectedStart(bout) : null;
   return start === null ? null : Math.floor(start / MINUTE) * MINUTE;
 }
 

@@ -1,7 +1,7 @@
 import type { Bout } from '../schemas/public';
 import type { Translate } from '../texts/translator';
 import { clockOf, hallDay, MINUTE } from '../time';
-import { cornerOf, opponentOf, ownTime } from '../tournament/bouts';
+import { cornerOf, opponentOf, ownTime, timeStillHolds } from '../tournament/bouts';
 import { upcomingState } from '../tournament/standing';
 import { LEAD_MINUTES } from '../vocabulary';
 import { fullName, ringAndNumber } from '../wording/boxing';
@@ -83,11 +83,10 @@ export function warningText(
   boxerId: string,
   hall: HallNow,
 ): string {
-  const timed = bout.status === 'scheduled' || bout.estimatedAt !== null;
   const news =
     bout.status === 'called'
       ? t('alerts.called')
-      : commas(headline(t, warning, bout, hall.now), timed && startText(t, bout, hall));
+      : commas(headline(t, warning, bout, hall.now), timeStillHolds(bout) && startText(t, bout, hall));
   return fromCorner(
     t,
     bout,

@@ -15,7 +15,7 @@ export interface RingDay {
   bouts: BoutRecord[];
 }
 
-export const NO_EDITS: DayEdits = { order: [], turns: {}, vacated: [] };
+const NO_EDITS: DayEdits = { order: [], turns: {}, vacated: [] };
 
 export function ringDayKey({ day, ring }: Pick<BoutRecord, 'day' | 'ring'>): string {
   return `${day}/${ring}`;

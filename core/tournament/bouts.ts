@@ -26,6 +26,17 @@ export function ownTime({ plannedAt, sharesTime }: Pick<Bout, 'plannedAt' | 'sha
   return sharesTime ? null : plannedAt;
 }
 
+/** A plan that the secretary has overtaken by hand says nothing about the time left. An estimate still does. */
+export function timeStillHolds({
+  status,
+  estimatedAt,
+}: {
+  status: BoutStatus;
+  estimatedAt: string | null;
+}): boolean {
+  return status === 'scheduled' || estimatedAt !== null;
+}
+
 /** Whether this boxer, or without one either of the two, has withdrawn before the bout. */
 export function isWithdrawn({ withdrawnIds = [] }: Pick<Bout, 'withdrawnIds'>, boxerId?: string): boolean {
   return boxerId === undefined ? withdrawnIds.length > 0 : withdrawnIds.includes(boxerId);

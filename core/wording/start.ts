@@ -1,7 +1,7 @@
 import type { Bout, BoutOutlook } from '../schemas/public';
 import type { Translate } from '../texts/translator';
 import { clockOf, DAY, dayOf, hallDay, hallInstant, MINUTE, offsetOf } from '../time';
-import { isWaiting, isWithdrawn, ownTime } from '../tournament/bouts';
+import { isWaiting, isWithdrawn, ownTime, timeStillHolds } from '../tournament/bouts';
 import { dayName, timeLeftText } from './dates';
 import { dotted } from './phrases';
 
@@ -59,8 +59,7 @@ export function startLine(t: Translate, bout: AwaitedBout, hall: HallNow): strin
 
 /** The time to the expected start, while that is worth counting: within a day, and not past. */
 export function timeToStart(bout: AwaitedBout, now: number): number | null {
-  // A plan that the secretary has overtaken by hand says nothing about the time left.
-  const known = bout.status === 'scheduled' || (bout.status === 'preparing' && bout.estimatedAt !== null);
+  const known = isWaiting(bout) && timeStillHolds(bout);
   const start = known && !isWithdrawn(bout) ? shownStart(bout, now) : null;
   const left = start === null ? 0 : Date.parse(start) - now;
   return left > 0 && left < DAY ? left : null;

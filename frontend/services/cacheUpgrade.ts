@@ -1,3 +1,4 @@
+import { ringDayKey } from '@boxing/core/ring/ring-days';
 import type { Bout, RingQueue } from '@boxing/core/schemas/public';
 import { hallDay, offsetOf } from '@boxing/core/time';
 import { DEFAULT_UTC_OFFSET } from '@boxing/core/vocabulary';
@@ -5,7 +6,7 @@ import type { QueryKey } from '@tanstack/react-query';
 
 /** As much of each ring's queue as its bouts alone told at `readAt`. */
 export function queuesFrom(bouts: Bout[], readAt: number): RingQueue[] {
-  const firsts = new Map(bouts.map((bout) => [`${bout.day}/${bout.ring}`, bout]));
+  const firsts = new Map(bouts.map((bout) => [ringDayKey(bout), bout]));
   const instant = bouts.find(({ plannedAt }) => plannedAt)?.plannedAt;
   const utcOffset = instant ? offsetOf(instant) : DEFAULT_UTC_OFFSET;
   return [...firsts.values()].flatMap(({ tournamentId, day, ring }) => {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Platform, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLook } from '../theme';
 import { Button, IconButton } from './Button';
@@ -14,19 +14,10 @@ interface OverlayProps {
   visible: boolean;
   title: string;
   onClose: () => void;
-  /** Another overlay lies on top, so a browser's screen reader skips this one. */
-  covered?: boolean;
   children?: ReactNode;
 }
 
-function Overlay({
-  visible,
-  title,
-  onClose,
-  covered,
-  place,
-  children,
-}: OverlayProps & { place: string }): ReactNode {
+function Overlay({ visible, title, onClose, place, children }: OverlayProps & { place: string }): ReactNode {
   const { tw } = useLook();
   const { top } = useSafeAreaInsets();
   if (!visible) return null;
@@ -37,8 +28,6 @@ function Overlay({
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
-      // On a phone the upper overlay is a child of this one, and would be hidden with it.
-      aria-hidden={Platform.OS === 'web' && covered}
       onRequestClose={onClose}
     >
       {/* A tap outside closes it. Screen readers and keyboards use the buttons inside. */}
